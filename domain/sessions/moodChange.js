@@ -1,0 +1,28 @@
+const MIN_ANSWER_COUNT = 3;
+
+/**
+ * Returns { technique, averageChange, answerCount } for each technique that has at least three
+ * Sessions with both moodBefore and moodAfter, the largest improvement first.
+ */
+export function getMoodChangeByTechnique({ sessions, classes }) {
+  const techniqueByClassId = new Map();
+  classes.forEach(({ id, technique }) => techniqueByClassId.set(id, technique));
+
+  const changesByTechnique = {};
+  sessions.forEach(({ classId, moodBefore, moodAfter }) => {
+    const technique = moodBefore && moodAfter && techniqueByClassId.get(classId);
+    if (technique) {
+      changesByTechnique[technique] ??= [];
+      changesByTechnique[technique].push(moodAfter - moodBefore);
+    }
+  });
+
+  return Object.entries(changesByTechnique)
+    .map(([technique, changes]) => ({
+      technique,
+      averageChange: changes.reduce((sum, change) => sum + change) / changes.length,
+      answerCount: changes.length,
+    }))
+    .filter(({ answerCount }) => answerCount >= MIN_ANSWER_COUNT)
+    .sort((first, second) => second.averageChange - first.averageChange);
+}
