@@ -1,1 +1,4 @@
-export {};
+export * from './breathingTimeline.js';
+export * from './crisisLines.js';
+export * from './cues.js';
+export * from './watchedRanges.js';
