@@ -1,0 +1,1 @@
+export const selectAreCaptionsOn = (state) => state.playback.areCaptionsOn;
