@@ -1,1 +1,5 @@
-export {};
+export { computeMean } from './aggregation.js';
+export * from './calendarMonth.js';
+export * from './checkInHistory.js';
+export { listDatesBetween } from './dateRange.js';
+export * from './streak.js';

@@ -1,0 +1,27 @@
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { listDatesBetween } from '../history/dateRange.js';
+import { addDaysToDate } from '../time/localTime.js';
+
+function getStartOfDateMs(date, timezone) {
+  return fromZonedTime(`${date}T00:00:00`, timezone).getTime();
+}
+
+/** Returns { date, startMs, endMs } between the local midnights of each date in the range. */
+export function listDayBounds(from, to, timezone) {
+  const dates = listDatesBetween(from, addDaysToDate(to, 1));
+  const midnights = dates.map((date) => getStartOfDateMs(date, timezone));
+  return dates
+    .slice(0, -1)
+    .map((date, index) => ({ date, startMs: midnights[index], endMs: midnights[index + 1] }));
+}
+
+/**
+ * Returns the bounds of the samples that the dates in the range depend on. They start a day early,
+ * because the first date's night begins on the previous evening.
+ */
+export function getSampleQueryBounds(from, to, timezone) {
+  return {
+    startMs: getStartOfDateMs(addDaysToDate(from, -1), timezone),
+    endMs: getStartOfDateMs(addDaysToDate(to, 1), timezone),
+  };
+}
