@@ -1,0 +1,60 @@
+export const MAKING_ROOM = {
+  id: 'room',
+  coachId: 'hana',
+  name: 'Making room',
+  technique: 'meditation',
+  concerns: ['anxiety', 'lowMood', 'relationships', 'loneliness', 'anger'],
+  requiredTraits: [],
+  isFree: false,
+  scene: 'coach',
+  steps: [
+    {
+      durationSec: 3,
+      action: 'greet',
+      cue: 'Something is here',
+      hint: 'Too much? Look around instead',
+    },
+    {
+      durationSec: 11,
+      action: 'scanChest',
+      cue: 'Where is the feeling?',
+      hint: 'Throat, chest or stomach',
+      caption:
+        'Where does this sit in your body? If it’s too much, stop and look around with open eyes.',
+    },
+    {
+      durationSec: 11,
+      action: 'think',
+      cue: 'What is it like?',
+      hint: 'Its size, weight and warmth',
+      caption: 'What is it like? Tight or heavy, warm or cold? Does it have an edge?',
+    },
+    {
+      durationSec: 4,
+      action: 'inhale',
+      cue: 'Breathe in',
+      hint: 'Around the feeling',
+      caption: 'Breathe in, around it.',
+    },
+    {
+      durationSec: 6,
+      action: 'exhale',
+      cue: 'Breathe out',
+      hint: 'Give it a little space',
+      caption: 'Breathe out. Could it have a little more space?',
+    },
+    {
+      durationSec: 10,
+      action: 'handOnHeart',
+      cue: 'Let it be there',
+      hint: 'You don’t have to like it',
+      caption: 'You don’t have to like it. Notice how much of you there is around it.',
+    },
+    {
+      durationSec: 5,
+      action: 'close',
+      cue: 'Room for both',
+      hint: 'The feeling, and the rest of you',
+    },
+  ],
+};

@@ -1,0 +1,40 @@
+export const ONE_SLOW_SIP = {
+  id: 'sip',
+  coachId: 'hana',
+  name: 'One slow sip',
+  technique: 'meditation',
+  concerns: ['lackOfFocus', 'stress', 'burnout', 'lowEnergy'],
+  requiredTraits: ['privacy'],
+  isFree: false,
+  scene: 'coach',
+  steps: [
+    {
+      durationSec: 3,
+      action: 'greet',
+      cue: 'Reach for a drink',
+      hint: 'Or imagine your favourite',
+    },
+    {
+      durationSec: 10,
+      action: 'scanHands',
+      cue: 'Feel the cup',
+      hint: 'Warm or cool? Heavy or light?',
+      caption: 'Hold a drink, or imagine one. Is it warm or cool against your fingers?',
+    },
+    {
+      durationSec: 9,
+      action: 'rest',
+      cue: 'Notice the smell',
+      hint: 'Even water has one',
+      caption: 'Bring it closer. What can you smell? Skip any part you like.',
+    },
+    {
+      durationSec: 13,
+      action: 'smile',
+      cue: 'Take one sip',
+      hint: 'Follow it all the way down',
+      caption: 'Take one sip, with your eyes open or closed. How far down can you follow it?',
+    },
+    { durationSec: 5, action: 'close', cue: 'One thing, fully', hint: 'The next sip is yours too' },
+  ],
+};

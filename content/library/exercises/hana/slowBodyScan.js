@@ -1,0 +1,55 @@
+export const SLOW_BODY_SCAN = {
+  id: 'scan',
+  coachId: 'hana',
+  name: 'A slow body scan',
+  technique: 'sleep',
+  concerns: ['poorSleep'],
+  requiredTraits: [],
+  isFree: false,
+  scene: 'night',
+  steps: [
+    { durationSec: 3, action: 'greet', cue: 'Lie as you like', hint: 'Skip any part you wish' },
+    {
+      durationSec: 12,
+      action: 'rest',
+      cue: 'Your feet',
+      hint: 'Warm or cool?',
+      caption:
+        'Are your feet warm or cool? Keep your eyes open if you like, and skip any part that hurts.',
+    },
+    {
+      durationSec: 12,
+      action: 'rest',
+      cue: 'Your legs',
+      hint: 'Where do they meet the bed?',
+      caption: 'Where do your legs meet the bed? Notice the weight of the covers.',
+    },
+    {
+      durationSec: 12,
+      action: 'scanChest',
+      cue: 'Your belly',
+      hint: 'Rising and falling by itself',
+      caption: 'Can you feel your belly rise and fall, all by itself?',
+    },
+    {
+      durationSec: 12,
+      action: 'scanHands',
+      cue: 'Your hands',
+      hint: 'Nothing to hold',
+      caption: 'And your hands? Notice how the fingers curl when they have no work.',
+    },
+    {
+      durationSec: 12,
+      action: 'scanHead',
+      cue: 'Your face',
+      hint: 'Could it be softer?',
+      caption: 'Last, your face. Is there anywhere that could be softer?',
+    },
+    {
+      durationSec: 5,
+      action: 'close',
+      cue: 'All of you, resting',
+      hint: 'Put the screen down now',
+    },
+  ],
+};

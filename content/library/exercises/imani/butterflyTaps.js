@@ -1,0 +1,52 @@
+export const BUTTERFLY_TAPS = {
+  id: 'taps',
+  coachId: 'imani',
+  name: 'Butterfly taps',
+  technique: 'movement',
+  concerns: ['panic', 'anxiety', 'loneliness'],
+  requiredTraits: [],
+  isFree: true,
+  scene: 'coach',
+  steps: [
+    {
+      durationSec: 3,
+      action: 'greet',
+      cue: 'Cross your arms',
+      hint: 'Or rest your hands on your legs',
+    },
+    {
+      durationSec: 10,
+      action: 'butterflyTap',
+      cue: 'Tap left, tap right',
+      hint: 'On your shoulders or your legs',
+      caption: 'Hands on opposite shoulders, or on your legs. Now tap: left, right. That’s it!',
+    },
+    {
+      durationSec: 10,
+      action: 'butterflyTap',
+      cue: 'Slow it down',
+      hint: 'Eyes open, looking around',
+      caption: 'Slow it to a stroll. Keep your eyes open, and stop if it feels worse.',
+    },
+    {
+      durationSec: 9,
+      action: 'butterflyTap',
+      cue: 'Lighter now',
+      hint: 'Feel each tap land',
+      caption: 'Lighter now, and feel each one land. You’re doing it.',
+    },
+    {
+      durationSec: 5,
+      action: 'selfHug',
+      cue: 'And be still',
+      hint: 'Let your hands rest',
+      caption: 'And let those hands rest where they are. Lovely.',
+    },
+    {
+      durationSec: 5,
+      action: 'close',
+      cue: 'You stayed with it',
+      hint: 'Tap for as long as you like',
+    },
+  ],
+};

@@ -1,0 +1,42 @@
+export const CHEST_OPENER = {
+  id: 'chest',
+  coachId: 'imani',
+  name: 'Chest opener',
+  technique: 'movement',
+  concerns: ['lowEnergy', 'lowMood', 'burnout'],
+  requiredTraits: ['privacy'],
+  isFree: false,
+  scene: 'coach',
+  steps: [
+    { durationSec: 3, action: 'greet', cue: 'Time to unfold', hint: 'Go easy on sore shoulders' },
+    {
+      durationSec: 9,
+      action: 'openChest',
+      cue: 'Open your arms',
+      hint: 'Widen across your collarbones',
+      caption: 'Open your arms and widen your chest. Skip this if a shoulder is injured.',
+    },
+    {
+      durationSec: 5,
+      action: 'release',
+      cue: 'And rest',
+      hint: 'Let it all go soft',
+      caption: 'And rest. You don’t have to feel like it for it to count.',
+    },
+    {
+      durationSec: 9,
+      action: 'openChest',
+      cue: 'Open again',
+      hint: 'Lift your gaze a little',
+      caption: 'Open again, and lift your gaze. That’s it, take up some room!',
+    },
+    {
+      durationSec: 5,
+      action: 'release',
+      cue: 'And rest',
+      hint: 'Keep a little of that width',
+      caption: 'Arms down, and keep a little of that width.',
+    },
+    { durationSec: 5, action: 'close', cue: 'There you are', hint: 'A little more upright' },
+  ],
+};

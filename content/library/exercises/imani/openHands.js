@@ -1,0 +1,52 @@
+export const OPEN_HANDS = {
+  id: 'hands',
+  coachId: 'imani',
+  name: 'Open hands',
+  technique: 'movement',
+  concerns: ['anger', 'relationships', 'stress'],
+  requiredTraits: [],
+  isFree: false,
+  scene: 'coach',
+  steps: [
+    {
+      durationSec: 3,
+      action: 'greet',
+      cue: 'Start with your hands',
+      hint: 'Skip anything that hurts',
+    },
+    {
+      durationSec: 8,
+      action: 'scanHands',
+      cue: 'Uncurl your fingers',
+      hint: 'One at a time',
+      caption: 'Uncurl your fingers, one at a time. Skip anything that hurts.',
+    },
+    {
+      durationSec: 8,
+      action: 'release',
+      cue: 'Turn your palms up',
+      hint: 'Let them be heavy',
+      caption: 'Turn your palms up and let them be heavy. That’s it.',
+    },
+    {
+      durationSec: 8,
+      action: 'relaxFace',
+      cue: 'Soften your jaw',
+      hint: 'And between your eyebrows',
+      caption: 'Now let your jaw copy your hands. You can still mind, without the gripping.',
+    },
+    {
+      durationSec: 6,
+      action: 'exhale',
+      cue: 'Breathe out',
+      hint: 'Down to your fingertips',
+      caption: 'One long breath out, right down to the fingertips. Lovely.',
+    },
+    {
+      durationSec: 5,
+      action: 'close',
+      cue: 'Open and steady',
+      hint: 'Come back to your hands any time',
+    },
+  ],
+};

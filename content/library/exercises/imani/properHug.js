@@ -1,0 +1,42 @@
+export const PROPER_HUG = {
+  id: 'hug',
+  coachId: 'imani',
+  name: 'A proper hug',
+  technique: 'movement',
+  concerns: ['loneliness', 'relationships', 'lowMood'],
+  requiredTraits: ['privacy'],
+  isFree: false,
+  scene: 'coach',
+  steps: [
+    { durationSec: 3, action: 'greet', cue: 'You could use a hug', hint: 'A cushion works too' },
+    {
+      durationSec: 9,
+      action: 'selfHug',
+      cue: 'Wrap your arms round',
+      hint: 'As snug as you like',
+      caption: 'Wrap your arms round yourself, or a cushion. Skip it if touch feels wrong today.',
+    },
+    {
+      durationSec: 9,
+      action: 'selfHug',
+      cue: 'A gentle squeeze',
+      hint: 'Breathe into your back',
+      caption: 'Give a gentle squeeze. Feeling a bit silly is allowed!',
+    },
+    {
+      durationSec: 9,
+      action: 'sway',
+      cue: 'Rock a little',
+      hint: 'Side to side',
+      caption: 'Now rock a little, the way you would for someone you love. That’s it.',
+    },
+    {
+      durationSec: 6,
+      action: 'handOnHeart',
+      cue: 'Let go slowly',
+      hint: 'Leave one hand on your chest',
+      caption: 'Let go slowly, and leave one hand on your chest.',
+    },
+    { durationSec: 5, action: 'close', cue: 'That one was yours', hint: 'There are plenty more' },
+  ],
+};

@@ -1,0 +1,47 @@
+export const SEATED_MARCH = {
+  id: 'march',
+  coachId: 'imani',
+  name: 'Seated march',
+  technique: 'movement',
+  concerns: ['lowEnergy', 'lowMood', 'lackOfFocus'],
+  requiredTraits: ['privacy'],
+  isFree: true,
+  scene: 'coach',
+  steps: [
+    {
+      durationSec: 3,
+      action: 'greet',
+      cue: 'Let’s get moving',
+      hint: 'Sore hips? Use just your arms',
+    },
+    {
+      durationSec: 9,
+      action: 'march',
+      cue: 'March in your seat',
+      hint: 'One knee, then the other',
+      caption: 'Sit tall and lift one knee, then the other. Skip the legs after hip surgery.',
+    },
+    {
+      durationSec: 9,
+      action: 'march',
+      cue: 'Add your arms',
+      hint: 'Easy swings',
+      caption: 'That’s it, now swing the arms! Stop if it hurts or you feel dizzy.',
+    },
+    {
+      durationSec: 6,
+      action: 'shakeOut',
+      cue: 'Shake it out',
+      hint: 'Hands and wrists',
+      caption: 'Feet down, and shake out those hands.',
+    },
+    {
+      durationSec: 5,
+      action: 'smile',
+      cue: 'Feel the buzz',
+      hint: 'Warm hands, warm legs',
+      caption: 'Be still and feel that little buzz. You made that!',
+    },
+    { durationSec: 5, action: 'close', cue: 'You moved', hint: 'That was the hard part' },
+  ],
+};

@@ -1,0 +1,42 @@
+export const SHOULDER_ROLLS = {
+  id: 'rolls',
+  coachId: 'imani',
+  name: 'Shoulder rolls',
+  technique: 'movement',
+  concerns: ['stress', 'lowEnergy', 'burnout'],
+  requiredTraits: [],
+  isFree: false,
+  scene: 'coach',
+  steps: [
+    { durationSec: 3, action: 'greet', cue: 'Let’s loosen up', hint: 'Stay where it’s pain-free' },
+    {
+      durationSec: 8,
+      action: 'shoulderRoll',
+      cue: 'Up, back and down',
+      hint: 'Slow, easy circles',
+      caption: 'Roll those shoulders up, back and down. Stop if anything hurts.',
+    },
+    {
+      durationSec: 8,
+      action: 'shoulderRoll',
+      cue: 'A little bigger',
+      hint: 'Breathe as you go',
+      caption: 'That’s it! A little bigger now, and keep the breath moving.',
+    },
+    {
+      durationSec: 8,
+      action: 'shoulderRoll',
+      cue: 'Two more',
+      hint: 'Enjoy the way down',
+      caption: 'Two more. The way down is the best bit, so take your time.',
+    },
+    {
+      durationSec: 5,
+      action: 'release',
+      cue: 'Let them land',
+      hint: 'Low and wide',
+      caption: 'And let them land. Look at all that neck!',
+    },
+    { durationSec: 5, action: 'close', cue: 'Nicely done', hint: 'Leave them down there' },
+  ],
+};

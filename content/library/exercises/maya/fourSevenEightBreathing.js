@@ -1,0 +1,62 @@
+export const FOUR_SEVEN_EIGHT_BREATHING = {
+  id: 'count',
+  coachId: 'maya',
+  name: '4-7-8 breathing',
+  technique: 'sleep',
+  concerns: ['poorSleep'],
+  requiredTraits: [],
+  isFree: false,
+  scene: 'night',
+  steps: [
+    { durationSec: 3, action: 'greet', cue: 'Lie back', hint: 'Skip the holds if you prefer' },
+    {
+      durationSec: 4,
+      action: 'inhale',
+      cue: 'Breathe in',
+      hint: 'Through your nose, for four',
+      caption: 'You can skip the holds. Lie back, and breathe in for four.',
+    },
+    {
+      durationSec: 7,
+      action: 'hold',
+      cue: 'Hold softly',
+      hint: 'For seven, or keep breathing',
+      caption: 'Hold for seven, unless you’re pregnant or have a heart or lung condition.',
+    },
+    {
+      durationSec: 8,
+      action: 'exhale',
+      cue: 'Breathe out',
+      hint: 'Through your mouth, for eight',
+      caption:
+        'Out through the mouth for eight. Eyes open is fine. Stop if you feel dizzy or panicky.',
+    },
+    {
+      durationSec: 4,
+      action: 'inhale',
+      cue: 'Breathe in',
+      hint: 'For four',
+      caption: 'Let’s go again. In for four.',
+    },
+    {
+      durationSec: 7,
+      action: 'hold',
+      cue: 'Hold softly',
+      hint: 'Only while it’s comfortable',
+      caption: 'Hold, only for as long as it’s comfortable.',
+    },
+    {
+      durationSec: 8,
+      action: 'exhale',
+      cue: 'Breathe out',
+      hint: 'Sink into the pillow',
+      caption: 'And out for eight. We’ll let the pillow take the weight of your head.',
+    },
+    {
+      durationSec: 5,
+      action: 'close',
+      cue: 'That’s enough',
+      hint: 'Let your breath look after itself',
+    },
+  ],
+};

@@ -1,0 +1,52 @@
+export const ANOTHER_EXPLANATION = {
+  id: 'story',
+  coachId: 'owen',
+  name: 'Another explanation',
+  technique: 'cbt',
+  concerns: ['relationships', 'loneliness', 'anger', 'overthinking'],
+  requiredTraits: ['assumption'],
+  isFree: false,
+  scene: 'prompt',
+  steps: [
+    {
+      durationSec: 3,
+      action: 'greet',
+      cue: 'What else could it be?',
+      hint: 'Never an excuse for mistreatment',
+    },
+    {
+      durationSec: 11,
+      action: 'think',
+      cue: 'Your first theory',
+      hint: 'What do you think it means?',
+      caption:
+        'What have you decided they think of you? If someone is mistreating you, skip this and get support.',
+      card: { label: 'Theory one', text: '“They must think…”' },
+    },
+    {
+      durationSec: 11,
+      action: 'think',
+      cue: 'A theory about them',
+      hint: 'Busy, tired or worried?',
+      caption: 'Now a theory with you left out of it. People are mostly busy with themselves.',
+      card: { label: 'Theory two', text: 'What might be going on in their day?' },
+    },
+    {
+      durationSec: 10,
+      action: 'think',
+      cue: 'A boring theory',
+      hint: 'Mix-ups happen',
+      caption: 'And a really boring one. Bad timing explains a surprising amount.',
+      card: { label: 'Theory three', text: 'Could it be an accident or a mix-up?' },
+    },
+    {
+      durationSec: 8,
+      action: 'rest',
+      cue: 'What do you know?',
+      hint: '“Not sure” is an answer',
+      caption: 'Which can you prove? If it’s none of them, the case stays open.',
+      card: { label: 'For now', text: '“I don’t know yet, and I could ask.”' },
+    },
+    { durationSec: 5, action: 'close', cue: 'Case still open', hint: 'That’s easier to carry' },
+  ],
+};

@@ -1,0 +1,38 @@
+export const IF_THEN_PLAN = {
+  id: 'plan',
+  coachId: 'owen',
+  name: 'An if-then plan',
+  technique: 'cbt',
+  concerns: ['lackOfFocus', 'lowEnergy'],
+  requiredTraits: ['task'],
+  isFree: false,
+  scene: 'prompt',
+  steps: [
+    { durationSec: 3, action: 'greet', cue: 'One tiny plan', hint: 'No willpower required' },
+    {
+      durationSec: 10,
+      action: 'think',
+      cue: 'Pick a cue',
+      hint: 'Something about to happen',
+      caption: 'Pick something that’s about to happen anyway. This video ending, for instance.',
+      card: { label: 'If', text: '“If I put my phone down…”' },
+    },
+    {
+      durationSec: 11,
+      action: 'think',
+      cue: 'Attach one action',
+      hint: 'Small and specific',
+      caption: 'Attach one small action to it. Just one. Skip the grand plan for now.',
+      card: { label: 'Then', text: '“…then I will…”' },
+    },
+    {
+      durationSec: 10,
+      action: 'rest',
+      cue: 'Rehearse it once',
+      hint: 'Watch yourself do it',
+      caption: 'Run it once in your head, like a very short and uneventful film.',
+      card: { label: 'Rehearse', text: 'See the cue. See yourself start.' },
+    },
+    { durationSec: 5, action: 'close', cue: 'Here comes your cue', hint: 'One plan at a time' },
+  ],
+};

@@ -1,0 +1,47 @@
+export const RIDING_IT_OUT = {
+  id: 'ride',
+  coachId: 'owen',
+  name: 'Riding it out',
+  technique: 'cbt',
+  concerns: ['panic'],
+  requiredTraits: [],
+  isFree: true,
+  scene: 'prompt',
+  steps: [
+    { durationSec: 3, action: 'greet', cue: 'We’ll wait it out', hint: 'Keep your eyes open' },
+    {
+      durationSec: 10,
+      action: 'think',
+      cue: 'Name it',
+      hint: 'If you know this feeling',
+      caption: 'If you know this feeling as panic, call it that. It’s a very loud alarm.',
+      card: { label: 'Say to yourself', text: '“This is my alarm going off.”' },
+    },
+    {
+      durationSec: 12,
+      action: 'rest',
+      cue: 'Don’t wrestle it',
+      hint: 'It rises, peaks and fades',
+      caption:
+        'You needn’t switch it off. It peaks and fades by itself, though that can take a while.',
+      card: { label: 'Remember', text: '“I can feel this and stay where I am.”' },
+    },
+    {
+      durationSec: 6,
+      action: 'exhale',
+      cue: 'Let a breath go',
+      hint: 'No special technique',
+      caption: 'Let one breath go. No marks for style. Stop if this makes it worse.',
+      card: { label: 'For now', text: 'One easy breath out.' },
+    },
+    {
+      durationSec: 11,
+      action: 'lookAround',
+      cue: 'Look outwards',
+      hint: 'Pick something dull',
+      caption: 'Eyes open. Find the dullest object in sight, and describe it in detail.',
+      card: { label: 'Describe it', text: 'What colour is it? What is it made of?' },
+    },
+    { durationSec: 5, action: 'close', cue: 'Give it time', hint: 'Replay this while it passes' },
+  ],
+};

@@ -1,0 +1,47 @@
+export const WORST_BEST_LIKELY = {
+  id: 'likely',
+  coachId: 'owen',
+  name: 'Worst, best, likely',
+  technique: 'cbt',
+  concerns: ['anxiety', 'stress', 'overthinking'],
+  requiredTraits: ['uncertainty'],
+  isFree: false,
+  scene: 'prompt',
+  steps: [
+    { durationSec: 3, action: 'greet', cue: 'Three forecasts', hint: 'Once through is enough' },
+    {
+      durationSec: 9,
+      action: 'think',
+      cue: 'The worst case',
+      hint: 'Briefly',
+      caption:
+        'Name the worst case, briefly. I expect you have it ready. Stop if you start to spiral.',
+      card: { label: 'Worst', text: 'What am I afraid will happen?' },
+    },
+    {
+      durationSec: 10,
+      action: 'smile',
+      cue: 'The best case',
+      hint: 'Give it equal time',
+      caption: 'Now the best case. It rarely gets any airtime, so be generous.',
+      card: { label: 'Best', text: 'What if it goes really well?' },
+    },
+    {
+      durationSec: 11,
+      action: 'think',
+      cue: 'The likely case',
+      hint: 'Usually somewhere between',
+      caption: 'And the likeliest? It’s often the least dramatic of the three.',
+      card: { label: 'Likeliest', text: 'What would I honestly bet on?' },
+    },
+    {
+      durationSec: 12,
+      action: 'think',
+      cue: 'How would you cope?',
+      hint: 'One step, one person',
+      caption: 'If that happens, what’s your first move, and who could you call?',
+      card: { label: 'Your plan', text: '“If that happens, I will…”' },
+    },
+    { durationSec: 5, action: 'close', cue: 'Forecast done', hint: 'No need to run it again' },
+  ],
+};

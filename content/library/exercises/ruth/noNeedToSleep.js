@@ -1,0 +1,40 @@
+export const NO_NEED_TO_SLEEP = {
+  id: 'awake',
+  coachId: 'ruth',
+  name: 'No need to sleep',
+  technique: 'sleep',
+  concerns: ['poorSleep'],
+  requiredTraits: [],
+  isFree: false,
+  scene: 'night',
+  steps: [
+    {
+      durationSec: 3,
+      action: 'greet',
+      cue: 'Still awake? All right',
+      hint: 'We won’t try to sleep',
+    },
+    {
+      durationSec: 11,
+      action: 'release',
+      cue: 'Get comfortable',
+      hint: 'Just for the comfort of it',
+      caption: 'Get comfortable, just for the pleasure of it. You may stop trying to sleep.',
+    },
+    {
+      durationSec: 14,
+      action: 'rest',
+      cue: 'Stay gently awake',
+      hint: 'Eyes softly open',
+      caption: 'Let your eyes stay softly open in the dark. Lying quietly is a rest of its own.',
+    },
+    {
+      durationSec: 14,
+      action: 'rest',
+      cue: 'Just a little longer',
+      hint: 'Let them close when they insist',
+      caption: 'When your eyelids droop, say: in a moment. Let them close only when they insist.',
+    },
+    { durationSec: 5, action: 'close', cue: 'Only resting', hint: 'Put the screen away now' },
+  ],
+};

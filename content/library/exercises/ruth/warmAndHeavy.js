@@ -1,0 +1,50 @@
+export const WARM_AND_HEAVY = {
+  id: 'heavy',
+  coachId: 'ruth',
+  name: 'Warm and heavy',
+  technique: 'sleep',
+  concerns: ['poorSleep'],
+  requiredTraits: [],
+  isFree: true,
+  scene: 'night',
+  steps: [
+    { durationSec: 3, action: 'greet', cue: 'Tuck yourself in', hint: 'Stop if you feel far away' },
+    {
+      durationSec: 13,
+      action: 'rest',
+      cue: 'One arm',
+      hint: 'Warm and heavy',
+      caption:
+        'Imagine one arm growing warm and heavy. Eyes open is fine, and stop if you feel unreal or far away.',
+    },
+    {
+      durationSec: 12,
+      action: 'rest',
+      cue: 'The other arm',
+      hint: 'Warm and heavy',
+      caption: 'Now the other, as though someone had laid a warm towel along it.',
+    },
+    {
+      durationSec: 12,
+      action: 'rest',
+      cue: 'One leg',
+      hint: 'Sinking into the bed',
+      caption: 'One leg, warm and heavy, from the hip to the heel. There’s no hurry.',
+    },
+    {
+      durationSec: 12,
+      action: 'rest',
+      cue: 'The other leg',
+      hint: 'Too comfortable to move',
+      caption: 'And the other. You could move it, but why would you?',
+    },
+    {
+      durationSec: 10,
+      action: 'release',
+      cue: 'All of you',
+      hint: 'Warm, heavy and held',
+      caption: 'All of you now, warm and heavy. There.',
+    },
+    { durationSec: 5, action: 'close', cue: 'Goodnight', hint: 'Put the screen down now' },
+  ],
+};

@@ -1,0 +1,50 @@
+export const CLOCKING_OFF = {
+  id: 'clock',
+  coachId: 'theo',
+  name: 'Clocking off',
+  technique: 'sleep',
+  concerns: ['poorSleep', 'overthinking'],
+  requiredTraits: ['bedtime', 'worry'],
+  isFree: false,
+  scene: 'night',
+  steps: [
+    { durationSec: 3, action: 'greet', cue: 'The day is over', hint: 'Let’s close it properly' },
+    {
+      durationSec: 10,
+      action: 'think',
+      cue: 'One thing you did',
+      hint: 'Getting through it counts',
+      caption: 'Name one thing you handled today. Getting through it counts.',
+    },
+    {
+      durationSec: 10,
+      action: 'think',
+      cue: 'One thing left open',
+      hint: 'Tell it: not tonight',
+      caption:
+        'Name one thing that’s still open. Tell it: not tonight. Winding you up? Skip this bit.',
+    },
+    {
+      durationSec: 4,
+      action: 'inhale',
+      cue: 'Breathe in',
+      hint: 'Easy',
+      caption: 'Breathe in. Eyes open or shut.',
+    },
+    {
+      durationSec: 6,
+      action: 'exhale',
+      cue: 'Breathe out',
+      hint: 'You’re off duty',
+      caption: 'Long breath out. You’re off duty.',
+    },
+    {
+      durationSec: 8,
+      action: 'rest',
+      cue: 'Nothing else to do',
+      hint: 'If it comes back: not tonight',
+      caption: 'It may come knocking again. Same answer. Not tonight.',
+    },
+    { durationSec: 5, action: 'close', cue: 'Lights out', hint: 'Screen down' },
+  ],
+};
