@@ -1,1 +1,3 @@
+export * from './planReminders.js';
+export * from './quietHours.js';
 export * from './slots.js';
