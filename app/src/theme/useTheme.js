@@ -1,0 +1,7 @@
+import { useColorScheme } from 'react-native';
+
+import { DARK_THEME, LIGHT_THEME } from './themes';
+
+export function useTheme() {
+  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+}
