@@ -1,4 +1,4 @@
-import { addDaysToDate } from '@leeway/domain';
+import { addDaysToDate, SCORE_INPUT_DAY_COUNT } from '@leeway/domain';
 
 const HISTORY_DAY_COUNT = 42;
 const DAYS_AGO_WITHOUT_DATA = new Set([4, 16, 17, 33]);
@@ -48,6 +48,7 @@ export function createFakeHealth() {
   return {
     storeName: 'Apple Health',
     settingsHint: 'In Health, tap your picture, then Apps, then Leeway.',
+    readableDayCount: SCORE_INPUT_DAY_COUNT,
     requestAccess: async () => state.access,
     getAccess: async () => state.access,
     async readDays(from, to) {

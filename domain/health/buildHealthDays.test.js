@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildHealthDays } from './buildHealthDays.js';
+import { listDayBounds } from './dayBounds.js';
 import { replaceHealthDayRange } from './healthDayRange.js';
 
 const NIGHT = {
@@ -83,6 +84,12 @@ test('steps at local midnight belong only to the date that starts then', () => {
 
 test('buildHealthDays omits dates without data', () => {
   assert.deepEqual(buildDays({ steps: createSamples({ '00:00': 0 }) }), []);
+});
+
+test('a date whose midnight is skipped by DST starts at 01:00', () => {
+  const [{ startMs }] = listDayBounds('2026-09-06', '2026-09-06', 'America/Santiago');
+
+  assert.equal(startMs, Date.parse('2026-09-06T01:00-03:00'));
 });
 
 test('replaceHealthDayRange replaces only the dates in the range', () => {

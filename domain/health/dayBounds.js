@@ -1,9 +1,12 @@
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { millisecondsInHour } from 'date-fns/constants';
 import { listDatesBetween } from '../history/dateRange.js';
-import { addDaysToDate } from '../time/localTime.js';
+import { addDaysToDate, getLocalDate } from '../time/localTime.js';
 
 function getStartOfDateMs(date, timezone) {
-  return fromZonedTime(`${date}T00:00:00`, timezone).getTime();
+  const midnightMs = fromZonedTime(`${date}T00:00:00`, timezone).getTime();
+  // Where DST skips 00:00, fromZonedTime returns 23:00 of the previous date.
+  return getLocalDate(midnightMs, timezone) === date ? midnightMs : midnightMs + millisecondsInHour;
 }
 
 /** Returns { date, startMs, endMs } between the local midnights of each date in the range. */

@@ -159,7 +159,7 @@ test('summarizeLatestScore returns null when the last 30 dates have no data', ()
 });
 
 test('summarizeLatestScore counts the days that the baseline still needs', () => {
-  assert.deepEqual(summarizeDays(...repeatDay(3, { hrvMs: 40 })).hrvBaseline, {
+  assert.deepEqual(summarizeDays(...repeatDay(3, { sleepMin: 420, hrvMs: 40 })).hrvBaseline, {
     hrvMs: null,
     dayCount: 2,
     missingDayCount: 3,

@@ -6,6 +6,9 @@ import { computeScoreChange, computeScoreDays } from './score.js';
 export const SCORE_HISTORY_DAY_COUNT = 30;
 const COMPARISON_DAY_COUNT = 7;
 
+/** The oldest charted score needs its own baseline. */
+export const SCORE_INPUT_DAY_COUNT = SCORE_HISTORY_DAY_COUNT + HRV_BASELINE_DAY_COUNT;
+
 /**
  * Returns the latest ScoreDay of the last 30 dates that has a total, with its change versus the
  * 7 days before it and the inputs that explain it. Returns null when no date has a total.
