@@ -1,1 +1,6 @@
-export {};
+export {
+  EMPTY_SEARCH_CRITERIA,
+  buildSearchIndex,
+  hasSearchCriteria,
+  searchClasses,
+} from './search.js';

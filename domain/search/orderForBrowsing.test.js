@@ -1,0 +1,48 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { TECHNIQUES } from '../catalog/taxonomy.js';
+import { orderForBrowsing } from './orderForBrowsing.js';
+
+/** 60 situations in publication order: six consecutive classes share a thumbnail and a technique. */
+const CLASSES = Array.from({ length: 360 }, (_, index) => {
+  const situationIndex = Math.floor(index / 6);
+  return {
+    id: index,
+    coachId: `coach-${index % 6}`,
+    technique: TECHNIQUES[situationIndex % 5],
+    thumbPath: `${situationIndex}.webp`,
+    videoPath: `${index % 6}-${situationIndex % 10}.mp4`,
+  };
+});
+
+/** Counts the classes that share field with one of the (windowSize - 1) classes before them. */
+function countRepeats(classes, field, windowSize) {
+  return classes.filter((videoClass, index) =>
+    classes
+      .slice(Math.max(0, index - windowSize + 1), index)
+      .some((other) => other[field] === videoClass[field]),
+  ).length;
+}
+
+test('every class appears exactly once', () => {
+  const sortedById = orderForBrowsing(CLASSES).sort((first, second) => first.id - second.id);
+
+  assert.deepEqual(sortedById, CLASSES);
+});
+
+const WINDOW_SIZE_BY_FIELD = { coachId: 2, technique: 2, thumbPath: 8, videoPath: 8 };
+
+for (const [field, windowSize] of Object.entries(WINDOW_SIZE_BY_FIELD)) {
+  test(`${windowSize} consecutive classes repeat no ${field} while alternatives remain`, () => {
+    const leadingClasses = orderForBrowsing(CLASSES).slice(0, 340);
+
+    assert.equal(countRepeats(leadingClasses, field, windowSize), 0);
+  });
+}
+
+test('a catalog with a single coach keeps all its classes', () => {
+  const classes = CLASSES.filter(({ coachId }) => coachId === 'coach-0');
+
+  assert.equal(new Set(orderForBrowsing(classes)).size, 60);
+});
