@@ -1,0 +1,12 @@
+import { fetchCatalog } from '../../services/catalogApi';
+import { catalogChangesReceived } from './slice';
+
+export function pullCatalog() {
+  return async (dispatch, getState, { httpClient }) => {
+    const changes = await fetchCatalog(httpClient, getState().catalog.syncedAt);
+    // Storing only a new syncedAt would rewrite the whole catalog on disk.
+    if (changes.coaches.length + changes.classes.length + changes.series.length > 0) {
+      dispatch(catalogChangesReceived(changes));
+    }
+  };
+}

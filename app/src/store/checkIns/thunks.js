@@ -1,0 +1,34 @@
+import { getLocalDate, getNextUpdatedAt, getOverwritableCheckIn } from '@leeway/domain';
+import { randomUUID } from 'expo-crypto';
+
+import { fetchCheckInPage } from '../../services/historyApi';
+import { selectTimezone } from '../device/selectors';
+import { pullHistory } from '../history/pullHistory';
+import { saveAndQueue } from '../syncQueue/thunks';
+import { selectCheckIns } from './selectors';
+import { checkInSaved, checkInsSlice } from './slice';
+
+/** source is 'home' or 'postClass'. A Home check-in overwrites one from the last 30 minutes. */
+export function submitCheckIn({ mood, stress, source }) {
+  return (dispatch, getState) => {
+    const now = new Date();
+    const checkIns = selectCheckIns(getState());
+    const previousCheckIn = source === 'home' ? getOverwritableCheckIn({ checkIns, now }) : null;
+    const checkIn = {
+      id: randomUUID(),
+      at: now.toISOString(),
+      localDate: getLocalDate(now, selectTimezone(getState())),
+      ...previousCheckIn,
+      mood,
+      stress,
+      source,
+      updatedAt: getNextUpdatedAt(previousCheckIn, now),
+    };
+    const recordKey = `checkIn:${checkIn.id}`;
+    dispatch(saveAndQueue(checkInSaved(checkIn), { operation: 'postCheckIn', recordKey }));
+  };
+}
+
+export function pullCheckIns() {
+  return pullHistory(checkInsSlice, fetchCheckInPage);
+}

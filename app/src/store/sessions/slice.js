@@ -1,0 +1,5 @@
+import { createHistorySlice } from '../history/createHistorySlice';
+
+export const sessionsSlice = createHistorySlice({ name: 'sessions', timeField: 'startedAt' });
+
+export const { recordSaved: sessionSaved } = sessionsSlice.actions;

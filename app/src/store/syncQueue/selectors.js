@@ -1,0 +1,2 @@
+export const selectQueuedWrites = (state) => state.syncQueue.items;
+export const selectQueuedWriteCount = (state) => state.syncQueue.items.length;
