@@ -1,0 +1,3 @@
+export function EmailEntryScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HealthPermissionScreen() {
+  return null;
+}

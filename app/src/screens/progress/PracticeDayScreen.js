@@ -1,0 +1,3 @@
+export function PracticeDayScreen() {
+  return null;
+}

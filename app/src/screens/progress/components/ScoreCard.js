@@ -1,0 +1,3 @@
+export function ScoreCard() {
+  return null;
+}

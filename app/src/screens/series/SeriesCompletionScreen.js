@@ -1,0 +1,3 @@
+export function SeriesCompletionScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SeriesDetailScreen() {
+  return null;
+}

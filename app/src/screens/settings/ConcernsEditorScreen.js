@@ -1,0 +1,3 @@
+export function ConcernsEditorScreen() {
+  return null;
+}
