@@ -1,4 +1,5 @@
 const { version } = require('./package.json');
+const blockedPermissions = require('./plugins/blockedPermissions');
 
 // Paths start with ../app so that they also resolve from dev/, which extends this configuration.
 const ASSET_DIRECTORY = '../app/assets';
@@ -36,11 +37,7 @@ module.exports = {
       'android.permission.health.READ_SLEEP',
       'android.permission.health.READ_STEPS',
     ],
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-    ],
+    blockedPermissions,
   },
   plugins: [
     // Health Connect requires API level 26.
