@@ -1,0 +1,81 @@
+import { randomInt } from 'node:crypto';
+import { runInTransaction } from '../database/transaction.js';
+import { ApiError } from '../http/errors.js';
+import { buildCodeMessage } from './codeMessages.js';
+import { computeKeyedHash, hashEmail } from './keyedHash.js';
+import { deleteCode, recordCodeAttempt, replaceCode } from './queries.js';
+import { createRateLimits } from './rateLimits.js';
+
+const CODE_LENGTH = 6;
+const CODE_LIFETIME_MIN = 10;
+const MAX_ATTEMPT_COUNT = 5;
+
+function generateCode() {
+  return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+}
+
+/** Emails and checks codes. purpose is 'signIn' or 'deleteAccount'; a code works only for its own. */
+export function createOneTimeCodes({ database, mailer, clock, signingSecret }) {
+  const rateLimits = createRateLimits({ database, signingSecret });
+
+  function buildCodeRecord({ email, purpose, code }) {
+    return {
+      emailHash: hashEmail(signingSecret, email),
+      purpose,
+      codeHash: computeKeyedHash(signingSecret, 'code', email, code),
+    };
+  }
+
+  async function sendCode({ email, purpose, ipAddress }) {
+    await rateLimits.codesPerEmailAndIp.consumePoint([email, ipAddress]);
+    await rateLimits.codesPerIp.consumePoint(ipAddress);
+
+    const code = generateCode();
+    try {
+      const message = buildCodeMessage({ purpose, code, lifetimeMin: CODE_LIFETIME_MIN });
+      await mailer.sendMail({ to: email, ...message });
+    } catch (error) {
+      // Retries during an SMTP outage must not lock the member out once it is over.
+      if (error.code === 'mail_unavailable') {
+        await rateLimits.codesPerEmailAndIp.refundPoint([email, ipAddress]);
+        await rateLimits.codesPerIp.refundPoint(ipAddress);
+      }
+      throw error;
+    }
+
+    // Stored after sending, so that a failed resend leaves the previous code valid.
+    const expiresAt = new Date(clock.now().getTime() + CODE_LIFETIME_MIN * 60_000);
+    await replaceCode(database, buildCodeRecord({ email, purpose, code }), expiresAt);
+  }
+
+  /**
+   * Consumes the code and runs operation(client) in the same transaction, so a failed operation
+   * leaves the code usable. Returns the operation's result, or throws invalid_code.
+   */
+  async function redeemCode({ email, purpose, code }, operation) {
+    // Counted as a failure first, so that parallel guesses cannot overrun the limit.
+    await rateLimits.failuresPerEmail.consumePoint(email);
+
+    const codeRecord = buildCodeRecord({ email, purpose, code });
+    const redemption = await runInTransaction(database, async (client) => {
+      const isMatch = await recordCodeAttempt(client, codeRecord, {
+        maxAttemptCount: MAX_ATTEMPT_COUNT,
+        now: clock.now(),
+      });
+      if (!isMatch) {
+        // Throwing here would roll back the attempt count.
+        return null;
+      }
+      await deleteCode(client, codeRecord);
+      return { result: await operation(client) };
+    });
+    if (!redemption) {
+      throw new ApiError('invalid_code');
+    }
+
+    await rateLimits.failuresPerEmail.refundPoint(email);
+    return redemption.result;
+  }
+
+  return { sendCode, redeemCode };
+}
