@@ -20,3 +20,8 @@ export function getBreathingStep(elapsedSec) {
     phaseRemainingSec: (isInhaling ? INHALE_DURATION_SEC : BREATH_DURATION_SEC) - offsetSec,
   };
 }
+
+/** Returns the time at which the breath that contains elapsedSec starts. */
+export function getBreathStartSec(elapsedSec) {
+  return elapsedSec - (elapsedSec % BREATH_DURATION_SEC);
+}

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { getBreathingStep } from './breathingTimeline.js';
+import { getBreathingStep, getBreathStartSec } from './breathingTimeline.js';
 
 for (const [elapsedSec, expected] of [
   [0, { phase: 'inhale', breathNumber: 1, phaseRemainingSec: 4 }],
@@ -16,4 +16,8 @@ for (const [elapsedSec, expected] of [
 
 test('at 60 s the guide has ended', () => {
   assert.equal(getBreathingStep(60), null);
+});
+
+test('the breath that contains 27 s starts at 20 s', () => {
+  assert.equal(getBreathStartSec(27), 20);
 });

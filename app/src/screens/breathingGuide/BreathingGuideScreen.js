@@ -1,0 +1,110 @@
+import { BREATH_COUNT, BREATHING_DURATION_SEC } from '@leeway/domain';
+import { StatusBar } from 'expo-status-bar';
+import Eye from 'lucide-react-native/icons/eye';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Timer from 'lucide-react-native/icons/timer';
+import Wind from 'lucide-react-native/icons/wind';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { CrisisLine } from '../../components/CrisisLine';
+import { IconButton } from '../../components/IconButton';
+import { createStylesHook } from '../../theme/createStylesHook';
+import { BreathingExercise } from './components/BreathingExercise';
+import { ExerciseCompletion } from './components/ExerciseCompletion';
+import { GroundingExercise } from './components/GroundingExercise';
+import { GROUNDING_STEPS } from './groundingSteps';
+
+const BREATHING = {
+  Component: BreathingExercise,
+  icon: Wind,
+  switchLabel: 'Try breathing instead',
+  metrics: [
+    { value: BREATH_COUNT, label: 'Slow breaths', icon: Wind },
+    { value: BREATHING_DURATION_SEC, label: 'Seconds', icon: Timer, tone: 'success' },
+  ],
+};
+
+const GROUNDING = {
+  Component: GroundingExercise,
+  icon: Footprints,
+  switchLabel: 'Try grounding instead',
+  metrics: [{ value: GROUNDING_STEPS.length, label: 'Grounding steps', icon: Eye }],
+};
+
+export function BreathingGuideScreen({ navigation }) {
+  const styles = useStyles();
+  const [exercise, setExercise] = useState(BREATHING);
+  const [isCompleted, setIsCompleted] = useState(false);
+  const otherExercise = exercise === BREATHING ? GROUNDING : BREATHING;
+
+  if (isCompleted) {
+    return (
+      <ExerciseCompletion
+        icon={exercise.icon}
+        metrics={exercise.metrics}
+        onRepeat={() => setIsCompleted(false)}
+        onClose={() => navigation.goBack()}
+      />
+    );
+  }
+
+  return (
+    <SafeAreaView style={styles.screen}>
+      <StatusBar style="light" />
+      <View style={styles.header}>
+        <IconButton
+          icon={X}
+          label="Close"
+          variant="onPrimary"
+          onPress={() => navigation.goBack()}
+        />
+        <AppText
+          variant="title"
+          color="onPrimary"
+          align="center"
+          accessibilityRole="header"
+          style={styles.title}
+        >
+          Calm now
+        </AppText>
+      </View>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <exercise.Component onComplete={() => setIsCompleted(true)} />
+        <Button
+          icon={otherExercise.icon}
+          label={otherExercise.switchLabel}
+          variant="onPrimary"
+          onPress={() => setExercise(otherExercise)}
+          style={styles.switchButton}
+        />
+      </ScrollView>
+      <View style={styles.footer}>
+        <CrisisLine isOnDark />
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, minTargetSize, spacing }) => ({
+  screen: { flex: 1, backgroundColor: colors.playerBackground },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+  },
+  title: { flex: 1, marginRight: minTargetSize },
+  content: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.xl },
+  switchButton: { borderWidth: 0 },
+  footer: {
+    marginHorizontal: spacing.xl,
+    paddingVertical: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.onPrimaryOverlay,
+  },
+}));

@@ -1,0 +1,80 @@
+import { EXHALE_DURATION_SEC, INHALE_DURATION_SEC } from '@leeway/domain';
+import { useEffect, useState } from 'react';
+import { Animated, Easing, useWindowDimensions, View } from 'react-native';
+
+import { createStylesHook } from '../../../theme/createStylesHook';
+import { useReducedMotion } from '../../../theme/useReducedMotion';
+
+const DIAMETER = 140;
+const EXPANDED_SCALE = 1.5;
+/** The halos need a window at least this tall to stay clear of the text. */
+const MIN_HALO_WINDOW_HEIGHT = 700;
+
+const CIRCLE_LAYER = { scales: [1, EXPANDED_SCALE], opacity: 1 };
+const HALO_LAYERS = [
+  { scales: [1.36, 2.2], opacity: 0.25 },
+  { scales: [1.18, 1.85], opacity: 0.4 },
+];
+
+const TRANSITION_BY_PHASE = {
+  inhale: { toValue: 1, duration: INHALE_DURATION_SEC * 1000 },
+  exhale: { toValue: 0, duration: EXHALE_DURATION_SEC * 1000 },
+  paused: { toValue: 0, duration: 600 },
+};
+
+/** Expands and contracts with phase. With reduced motion it brightens and dims at a fixed size. */
+export function BreathingCircle({ phase, children }) {
+  const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
+  const hasHalos = useWindowDimensions().height >= MIN_HALO_WINDOW_HEIGHT;
+  const [expansion] = useState(() => new Animated.Value(0));
+
+  useEffect(() => {
+    const animation = Animated.timing(expansion, {
+      ...TRANSITION_BY_PHASE[phase],
+      easing: Easing.inOut(Easing.sin),
+      useNativeDriver: true,
+    });
+    animation.start();
+    return () => animation.stop();
+  }, [expansion, phase]);
+
+  function getLayerStyle({ scales, opacity }) {
+    const interpolate = (outputRange) => expansion.interpolate({ inputRange: [0, 1], outputRange });
+    return isMotionReduced
+      ? { opacity: interpolate([opacity * 0.4, opacity]), transform: [{ scale: scales[1] }] }
+      : { opacity, transform: [{ scale: interpolate(scales) }] };
+  }
+
+  const layers = hasHalos ? [...HALO_LAYERS, CIRCLE_LAYER] : [CIRCLE_LAYER];
+  const frameSize = DIAMETER * layers[0].scales[1];
+
+  return (
+    <View style={[styles.frame, { height: frameSize }]}>
+      {layers.map((layer) => (
+        <Animated.View
+          key={layer.opacity}
+          testID="breathing-circle-layer"
+          style={[styles.layer, layer === CIRCLE_LAYER && styles.outline, getLayerStyle(layer)]}
+        />
+      ))}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  frame: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  layer: {
+    position: 'absolute',
+    width: DIAMETER,
+    height: DIAMETER,
+    borderRadius: DIAMETER / 2,
+    backgroundColor: colors.onPrimaryOverlay,
+  },
+  outline: {
+    borderWidth: 2,
+    borderColor: colors.onPrimary,
+    backgroundColor: colors.playerBackground,
+  },
+}));
