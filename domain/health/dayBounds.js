@@ -18,13 +18,15 @@ export function listDayBounds(from, to, timezone) {
     .map((date, index) => ({ date, startMs: midnights[index], endMs: midnights[index + 1] }));
 }
 
-/**
- * Returns the bounds of the samples that the dates in the range depend on. They start a day early,
- * because the first date's night begins on the previous evening.
- */
-export function getSampleQueryBounds(from, to, timezone) {
+/** Returns { startMs, endMs } from the local midnight that starts `from` to the one that ends `to`. */
+export function getDateRangeBounds(from, to, timezone) {
   return {
-    startMs: getStartOfDateMs(addDaysToDate(from, -1), timezone),
+    startMs: getStartOfDateMs(from, timezone),
     endMs: getStartOfDateMs(addDaysToDate(to, 1), timezone),
   };
+}
+
+/** Starts a day before getDateRangeBounds, because the night of `from` begins on that evening. */
+export function getNightRangeBounds(from, to, timezone) {
+  return getDateRangeBounds(addDaysToDate(from, -1), to, timezone);
 }
