@@ -63,7 +63,8 @@ import { NO_NEED_TO_SLEEP } from './ruth/noNeedToSleep.js';
  * One exercise is one video, which lasts the sum of its steps. A step's action, cue, hint and card
  * are drawn, so changing them or durationSec needs a new render. Its caption is only published.
  * The greet and close steps have no caption, because each situation supplies its own.
- * An exercise suits only the situations that have all of its requiredTraits.
+ * A panic class shows a step's panicCaption, which names the symptoms that need urgent care.
+ * An exercise suits a situation that has all its requiredTraits and none of its excludedTraits.
  */
 export const EXERCISES = [
   COUNTED_BREATHS,

@@ -5,6 +5,7 @@ export const FIVE_SENSES = {
   technique: 'meditation',
   concerns: ['panic', 'anxiety', 'overthinking'],
   requiredTraits: [],
+  excludedTraits: [],
   isFree: true,
   scene: 'coach',
   steps: [
@@ -23,6 +24,8 @@ export const FIVE_SENSES = {
       cue: 'Four you can feel',
       hint: 'Fabric, air, the ground',
       caption: 'What are four things you can feel? A sleeve, perhaps, or the air on your face.',
+      panicCaption:
+        'What are four things you can feel? If you have new chest pain, fainting or severe breathlessness, get urgent help.',
     },
     {
       durationSec: 10,

@@ -5,6 +5,7 @@ export const GREEN_VIEW = {
   technique: 'meditation',
   concerns: ['lowEnergy', 'lackOfFocus', 'burnout', 'lowMood'],
   requiredTraits: [],
+  excludedTraits: [],
   isFree: false,
   scene: 'coach',
   steps: [

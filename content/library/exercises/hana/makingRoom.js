@@ -5,6 +5,7 @@ export const MAKING_ROOM = {
   technique: 'meditation',
   concerns: ['anxiety', 'lowMood', 'relationships', 'loneliness', 'anger'],
   requiredTraits: [],
+  excludedTraits: ['bodyWorry'],
   isFree: false,
   scene: 'coach',
   steps: [

@@ -5,6 +5,7 @@ export const NEAR_AND_FAR = {
   technique: 'meditation',
   concerns: ['lackOfFocus', 'overthinking', 'stress'],
   requiredTraits: [],
+  excludedTraits: [],
   isFree: false,
   scene: 'coach',
   steps: [

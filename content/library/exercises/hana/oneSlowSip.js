@@ -4,7 +4,8 @@ export const ONE_SLOW_SIP = {
   name: 'One slow sip',
   technique: 'meditation',
   concerns: ['lackOfFocus', 'stress', 'burnout', 'lowEnergy'],
-  requiredTraits: ['privacy'],
+  requiredTraits: [],
+  excludedTraits: ['public'],
   isFree: false,
   scene: 'coach',
   steps: [

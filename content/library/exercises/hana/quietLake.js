@@ -5,6 +5,7 @@ export const QUIET_LAKE = {
   technique: 'sleep',
   concerns: ['poorSleep'],
   requiredTraits: [],
+  excludedTraits: [],
   isFree: true,
   scene: 'night',
   steps: [

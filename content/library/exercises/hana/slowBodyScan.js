@@ -5,6 +5,7 @@ export const SLOW_BODY_SCAN = {
   technique: 'sleep',
   concerns: ['poorSleep'],
   requiredTraits: [],
+  excludedTraits: ['unwell'],
   isFree: false,
   scene: 'night',
   steps: [

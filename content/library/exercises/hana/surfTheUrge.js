@@ -5,6 +5,7 @@ export const SURF_THE_URGE = {
   technique: 'meditation',
   concerns: ['anger', 'lackOfFocus'],
   requiredTraits: ['urge'],
+  excludedTraits: [],
   isFree: false,
   scene: 'coach',
   steps: [

@@ -5,6 +5,7 @@ export const THREE_COLOURS = {
   technique: 'meditation',
   concerns: ['panic', 'anxiety', 'lackOfFocus', 'anger'],
   requiredTraits: [],
+  excludedTraits: [],
   isFree: true,
   scene: 'coach',
   steps: [
@@ -27,6 +28,8 @@ export const THREE_COLOURS = {
       cue: 'Find something green',
       hint: 'Or something square',
       caption: 'Now something green, or square. Where does the light fall on it?',
+      panicCaption:
+        'Now something green, or square. If you have new chest pain, fainting or severe breathlessness, get urgent help.',
     },
     {
       durationSec: 9,

@@ -5,6 +5,7 @@ export const THREE_KIND_WISHES = {
   technique: 'meditation',
   concerns: ['loneliness', 'relationships'],
   requiredTraits: ['reconnection'],
+  excludedTraits: [],
   isFree: false,
   scene: 'coach',
   steps: [

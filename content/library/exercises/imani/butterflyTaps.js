@@ -5,6 +5,7 @@ export const BUTTERFLY_TAPS = {
   technique: 'movement',
   concerns: ['panic', 'anxiety', 'loneliness'],
   requiredTraits: [],
+  excludedTraits: ['public'],
   isFree: true,
   scene: 'coach',
   steps: [
@@ -34,6 +35,8 @@ export const BUTTERFLY_TAPS = {
       cue: 'Lighter now',
       hint: 'Feel each tap land',
       caption: 'Lighter now, and feel each one land. You’re doing it.',
+      panicCaption:
+        'Lighter now. You’re doing it. If you have new chest pain, fainting or severe breathlessness, get urgent help.',
     },
     {
       durationSec: 5,

@@ -4,7 +4,8 @@ export const CHEST_OPENER = {
   name: 'Chest opener',
   technique: 'movement',
   concerns: ['lowEnergy', 'lowMood', 'burnout'],
-  requiredTraits: ['privacy'],
+  requiredTraits: [],
+  excludedTraits: ['public', 'unwell', 'sorrow'],
   isFree: false,
   scene: 'coach',
   steps: [

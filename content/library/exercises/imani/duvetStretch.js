@@ -5,6 +5,7 @@ export const DUVET_STRETCH = {
   technique: 'sleep',
   concerns: ['poorSleep'],
   requiredTraits: [],
+  excludedTraits: ['unwell'],
   isFree: false,
   scene: 'night',
   steps: [

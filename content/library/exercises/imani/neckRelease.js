@@ -5,6 +5,7 @@ export const NECK_RELEASE = {
   technique: 'movement',
   concerns: ['stress', 'lackOfFocus', 'overthinking'],
   requiredTraits: [],
+  excludedTraits: ['unwell'],
   isFree: false,
   scene: 'coach',
   steps: [

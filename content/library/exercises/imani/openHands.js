@@ -5,6 +5,7 @@ export const OPEN_HANDS = {
   technique: 'movement',
   concerns: ['anger', 'relationships', 'stress'],
   requiredTraits: [],
+  excludedTraits: [],
   isFree: false,
   scene: 'coach',
   steps: [

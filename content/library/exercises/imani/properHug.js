@@ -4,7 +4,8 @@ export const PROPER_HUG = {
   name: 'A proper hug',
   technique: 'movement',
   concerns: ['loneliness', 'relationships', 'lowMood'],
-  requiredTraits: ['privacy'],
+  requiredTraits: [],
+  excludedTraits: ['public', 'grievance', 'reply'],
   isFree: false,
   scene: 'coach',
   steps: [

@@ -4,7 +4,8 @@ export const SEATED_MARCH = {
   name: 'Seated march',
   technique: 'movement',
   concerns: ['lowEnergy', 'lowMood', 'lackOfFocus'],
-  requiredTraits: ['privacy'],
+  requiredTraits: [],
+  excludedTraits: ['public', 'unwell', 'sorrow', 'overload'],
   isFree: true,
   scene: 'coach',
   steps: [

@@ -3,8 +3,9 @@ export const SHOULDER_ROLLS = {
   coachId: 'imani',
   name: 'Shoulder rolls',
   technique: 'movement',
-  concerns: ['stress', 'lowEnergy', 'burnout'],
+  concerns: ['stress', 'lowEnergy', 'burnout', 'lowMood', 'lackOfFocus'],
   requiredTraits: [],
+  excludedTraits: ['sorrow'],
   isFree: false,
   scene: 'coach',
   steps: [

@@ -3,8 +3,9 @@ export const SLOW_SWAY = {
   coachId: 'imani',
   name: 'A slow sway',
   technique: 'movement',
-  concerns: ['panic', 'anxiety', 'anger', 'overthinking', 'relationships'],
+  concerns: ['panic', 'anxiety', 'anger', 'overthinking', 'relationships', 'loneliness'],
   requiredTraits: [],
+  excludedTraits: [],
   isFree: true,
   scene: 'coach',
   steps: [
@@ -30,6 +31,8 @@ export const SLOW_SWAY = {
       cue: 'Smaller and smaller',
       hint: 'Until it hardly shows',
       caption: 'Now make it smaller, and smaller, until only you know it’s there.',
+      panicCaption:
+        'Now make it smaller. If you have new chest pain, fainting or severe breathlessness, get urgent help.',
     },
     {
       durationSec: 5,

@@ -5,6 +5,7 @@ export const SOFTEN_YOUR_FACE = {
   technique: 'sleep',
   concerns: ['poorSleep'],
   requiredTraits: [],
+  excludedTraits: [],
   isFree: false,
   scene: 'night',
   steps: [

@@ -5,6 +5,7 @@ export const BOX_BREATHING = {
   technique: 'breathwork',
   concerns: ['stress', 'lackOfFocus', 'overthinking'],
   requiredTraits: [],
+  excludedTraits: ['unwell', 'bodyWorry'],
   isFree: false,
   scene: 'coach',
   steps: [

@@ -5,6 +5,7 @@ export const COUNTED_BREATHS = {
   technique: 'breathwork',
   concerns: ['panic', 'anxiety'],
   requiredTraits: [],
+  excludedTraits: ['bodyWorry'],
   isFree: true,
   scene: 'coach',
   steps: [
@@ -43,6 +44,7 @@ export const COUNTED_BREATHS = {
       cue: 'Breathe in',
       hint: 'One, two, three, four',
       caption: 'In with me, two, three, four.',
+      panicCaption: 'In. New chest pain, fainting or severe breathlessness?',
     },
     {
       durationSec: 4,
@@ -50,6 +52,7 @@ export const COUNTED_BREATHS = {
       cue: 'Breathe out',
       hint: 'No need to push',
       caption: 'Out, two, three, four. We’re not pushing.',
+      panicCaption: 'Out. Any of those needs urgent medical help.',
     },
     {
       durationSec: 4,

@@ -5,6 +5,7 @@ export const DOUBLE_SIGH = {
   technique: 'breathwork',
   concerns: ['stress', 'anxiety', 'lowMood', 'burnout', 'lowEnergy'],
   requiredTraits: [],
+  excludedTraits: ['bodyWorry'],
   isFree: false,
   scene: 'coach',
   steps: [

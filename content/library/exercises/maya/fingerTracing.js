@@ -5,6 +5,7 @@ export const FINGER_TRACING = {
   technique: 'breathwork',
   concerns: ['panic', 'anxiety', 'lackOfFocus', 'overthinking'],
   requiredTraits: [],
+  excludedTraits: [],
   isFree: true,
   scene: 'coach',
   steps: [
@@ -69,6 +70,8 @@ export const FINGER_TRACING = {
       cue: 'And down',
       hint: 'Breathe out slowly',
       caption: 'Down and out. We have one to go.',
+      panicCaption:
+        'Down and out. New chest pain, fainting or severe breathlessness? Get urgent help.',
     },
     {
       durationSec: 3,

@@ -5,6 +5,7 @@ export const FOUR_SEVEN_EIGHT_BREATHING = {
   technique: 'sleep',
   concerns: ['poorSleep'],
   requiredTraits: [],
+  excludedTraits: ['unwell', 'fright'],
   isFree: false,
   scene: 'night',
   steps: [

@@ -5,6 +5,7 @@ export const HAND_ON_HEART = {
   technique: 'breathwork',
   concerns: ['loneliness', 'lowMood', 'relationships', 'burnout'],
   requiredTraits: [],
+  excludedTraits: [],
   isFree: true,
   scene: 'coach',
   steps: [

@@ -4,7 +4,8 @@ export const HUMMING_BREATH = {
   name: 'Humming breath',
   technique: 'breathwork',
   concerns: ['anger', 'stress', 'loneliness', 'overthinking'],
-  requiredTraits: ['privacy'],
+  requiredTraits: [],
+  excludedTraits: ['public', 'reply'],
   isFree: false,
   scene: 'coach',
   steps: [

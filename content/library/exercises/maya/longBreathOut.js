@@ -5,6 +5,7 @@ export const LONG_BREATH_OUT = {
   technique: 'breathwork',
   concerns: ['stress', 'anger', 'relationships'],
   requiredTraits: [],
+  excludedTraits: [],
   isFree: false,
   scene: 'coach',
   steps: [

@@ -4,7 +4,8 @@ export const REACH_AND_BREATHE = {
   name: 'Reach and breathe',
   technique: 'movement',
   concerns: ['lowEnergy', 'lowMood', 'lackOfFocus'],
-  requiredTraits: ['privacy'],
+  requiredTraits: [],
+  excludedTraits: ['public', 'unwell', 'sorrow', 'bodyWorry'],
   isFree: false,
   scene: 'coach',
   steps: [

@@ -5,6 +5,7 @@ export const STILL_WATER = {
   technique: 'sleep',
   concerns: ['poorSleep'],
   requiredTraits: [],
+  excludedTraits: [],
   isFree: false,
   scene: 'night',
   steps: [

@@ -5,6 +5,7 @@ export const ANOTHER_EXPLANATION = {
   technique: 'cbt',
   concerns: ['relationships', 'loneliness', 'anger', 'overthinking'],
   requiredTraits: ['assumption'],
+  excludedTraits: [],
   isFree: false,
   scene: 'prompt',
   steps: [

@@ -5,6 +5,7 @@ export const CHECK_THE_EVIDENCE = {
   technique: 'cbt',
   concerns: ['anxiety', 'lowMood', 'overthinking', 'loneliness'],
   requiredTraits: ['selfCriticism'],
+  excludedTraits: [],
   isFree: false,
   scene: 'prompt',
   steps: [

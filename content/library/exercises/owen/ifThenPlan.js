@@ -5,6 +5,7 @@ export const IF_THEN_PLAN = {
   technique: 'cbt',
   concerns: ['lackOfFocus', 'lowEnergy'],
   requiredTraits: ['task'],
+  excludedTraits: [],
   isFree: false,
   scene: 'prompt',
   steps: [

@@ -3,8 +3,9 @@ export const JUST_THE_FACTS = {
   coachId: 'owen',
   name: 'Just the facts',
   technique: 'cbt',
-  concerns: ['panic', 'anxiety', 'anger', 'overthinking', 'stress'],
+  concerns: ['panic', 'anxiety', 'anger', 'overthinking', 'stress', 'lackOfFocus'],
   requiredTraits: [],
+  excludedTraits: [],
   isFree: true,
   scene: 'prompt',
   steps: [
@@ -32,6 +33,8 @@ export const JUST_THE_FACTS = {
       hint: 'Feel it under you',
       caption: 'What’s holding you up? Floor, chair or bed, it’s doing a reliable job.',
       card: { label: 'Fact three', text: '“Underneath me is…”' },
+      panicCaption:
+        'What’s holding you up? Feel it. One more fact: new chest pain, fainting or severe breathlessness needs urgent help.',
     },
     {
       durationSec: 6,

@@ -5,6 +5,7 @@ export const MIND_SHUFFLE = {
   technique: 'sleep',
   concerns: ['poorSleep'],
   requiredTraits: [],
+  excludedTraits: [],
   isFree: true,
   scene: 'night',
   steps: [

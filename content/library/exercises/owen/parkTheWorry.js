@@ -3,8 +3,9 @@ export const PARK_THE_WORRY = {
   coachId: 'owen',
   name: 'Park the worry',
   technique: 'sleep',
-  concerns: ['poorSleep', 'overthinking'],
-  requiredTraits: ['bedtime', 'worry'],
+  concerns: ['poorSleep'],
+  requiredTraits: ['worry'],
+  excludedTraits: [],
   isFree: false,
   scene: 'night',
   steps: [

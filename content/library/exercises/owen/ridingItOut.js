@@ -5,6 +5,7 @@ export const RIDING_IT_OUT = {
   technique: 'cbt',
   concerns: ['panic'],
   requiredTraits: [],
+  excludedTraits: [],
   isFree: true,
   scene: 'prompt',
   steps: [
@@ -16,6 +17,8 @@ export const RIDING_IT_OUT = {
       hint: 'If you know this feeling',
       caption: 'If you know this feeling as panic, call it that. It’s a very loud alarm.',
       card: { label: 'Say to yourself', text: '“This is my alarm going off.”' },
+      panicCaption:
+        'If you know this feeling as panic, call it that. New chest pain, fainting or severe breathlessness is different: get urgent help.',
     },
     {
       durationSec: 12,

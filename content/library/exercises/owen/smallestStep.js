@@ -5,6 +5,7 @@ export const SMALLEST_STEP = {
   technique: 'cbt',
   concerns: ['lowMood', 'lowEnergy', 'lackOfFocus', 'burnout'],
   requiredTraits: [],
+  excludedTraits: ['sorrow', 'overload'],
   isFree: false,
   scene: 'prompt',
   steps: [

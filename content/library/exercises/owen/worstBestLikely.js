@@ -5,6 +5,7 @@ export const WORST_BEST_LIKELY = {
   technique: 'cbt',
   concerns: ['anxiety', 'stress', 'overthinking'],
   requiredTraits: ['uncertainty'],
+  excludedTraits: [],
   isFree: false,
   scene: 'prompt',
   steps: [

@@ -5,6 +5,7 @@ export const KIND_HAND = {
   technique: 'meditation',
   concerns: ['loneliness', 'lowMood', 'stress', 'burnout'],
   requiredTraits: [],
+  excludedTraits: [],
   isFree: false,
   scene: 'coach',
   steps: [

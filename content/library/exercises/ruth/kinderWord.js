@@ -5,6 +5,7 @@ export const KINDER_WORD = {
   technique: 'meditation',
   concerns: ['lowMood', 'loneliness', 'relationships', 'anger', 'burnout'],
   requiredTraits: [],
+  excludedTraits: [],
   isFree: false,
   scene: 'coach',
   steps: [

@@ -5,6 +5,7 @@ export const NAME_THE_THOUGHT = {
   technique: 'meditation',
   concerns: ['overthinking', 'anxiety', 'lackOfFocus'],
   requiredTraits: ['worry'],
+  excludedTraits: [],
   isFree: false,
   scene: 'prompt',
   steps: [

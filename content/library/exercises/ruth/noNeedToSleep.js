@@ -4,7 +4,8 @@ export const NO_NEED_TO_SLEEP = {
   name: 'No need to sleep',
   technique: 'sleep',
   concerns: ['poorSleep'],
-  requiredTraits: [],
+  requiredTraits: ['wakefulness'],
+  excludedTraits: [],
   isFree: false,
   scene: 'night',
   steps: [

@@ -5,6 +5,7 @@ export const PERMISSION_TO_REST = {
   technique: 'meditation',
   concerns: ['lowEnergy', 'burnout', 'stress'],
   requiredTraits: [],
+  excludedTraits: [],
   isFree: false,
   scene: 'coach',
   steps: [

@@ -5,6 +5,7 @@ export const SOFT_BELLY_BREATHS = {
   technique: 'breathwork',
   concerns: ['panic', 'anxiety', 'anger', 'stress'],
   requiredTraits: [],
+  excludedTraits: ['bodyWorry'],
   isFree: true,
   scene: 'coach',
   steps: [
@@ -36,6 +37,7 @@ export const SOFT_BELLY_BREATHS = {
       cue: 'Let it settle',
       hint: 'Nothing to hold in',
       caption: 'And out. There’s no need to hold anything in.',
+      panicCaption: 'And out. New chest pain, fainting or severe breathlessness? Get urgent help.',
     },
     {
       durationSec: 5,

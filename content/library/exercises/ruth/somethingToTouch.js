@@ -5,6 +5,7 @@ export const SOMETHING_TO_TOUCH = {
   technique: 'meditation',
   concerns: ['panic', 'anxiety', 'lackOfFocus', 'overthinking'],
   requiredTraits: [],
+  excludedTraits: [],
   isFree: true,
   scene: 'coach',
   steps: [
@@ -23,6 +24,8 @@ export const SOMETHING_TO_TOUCH = {
       cue: 'Run your thumb over it',
       hint: 'Rough, smooth, ridged',
       caption: 'Run your thumb over it slowly. Find a seam, or a worn place.',
+      panicCaption:
+        'Run your thumb over it slowly. If you have new chest pain, fainting or severe breathlessness, do get urgent help.',
     },
     {
       durationSec: 10,

@@ -5,6 +5,7 @@ export const THREE_GOOD_THINGS = {
   technique: 'sleep',
   concerns: ['poorSleep'],
   requiredTraits: [],
+  excludedTraits: ['fright'],
   isFree: false,
   scene: 'night',
   steps: [

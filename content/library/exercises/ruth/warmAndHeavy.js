@@ -5,6 +5,7 @@ export const WARM_AND_HEAVY = {
   technique: 'sleep',
   concerns: ['poorSleep'],
   requiredTraits: [],
+  excludedTraits: [],
   isFree: true,
   scene: 'night',
   steps: [

@@ -5,6 +5,7 @@ export const WHAT_MATTERS_MOST = {
   technique: 'cbt',
   concerns: ['relationships', 'lowMood', 'lowEnergy'],
   requiredTraits: [],
+  excludedTraits: ['sorrow', 'unwell', 'overload'],
   isFree: false,
   scene: 'prompt',
   steps: [

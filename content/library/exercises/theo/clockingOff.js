@@ -3,8 +3,9 @@ export const CLOCKING_OFF = {
   coachId: 'theo',
   name: 'Clocking off',
   technique: 'sleep',
-  concerns: ['poorSleep', 'overthinking'],
-  requiredTraits: ['bedtime', 'worry'],
+  concerns: ['poorSleep'],
+  requiredTraits: [],
+  excludedTraits: ['fright'],
   isFree: false,
   scene: 'night',
   steps: [

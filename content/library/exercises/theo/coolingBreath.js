@@ -5,6 +5,7 @@ export const COOLING_BREATH = {
   technique: 'breathwork',
   concerns: ['panic', 'anxiety', 'anger'],
   requiredTraits: [],
+  excludedTraits: ['bodyWorry'],
   isFree: true,
   scene: 'coach',
   steps: [
@@ -55,6 +56,7 @@ export const COOLING_BREATH = {
       cue: 'Blow softly',
       hint: 'For four',
       caption: 'Out. Twice as long.',
+      panicCaption: 'Out. New chest pain, fainting or severe breathlessness?',
     },
     {
       durationSec: 2,
@@ -62,6 +64,7 @@ export const COOLING_BREATH = {
       cue: 'Breathe in',
       hint: 'Same again',
       caption: 'In. Same again.',
+      panicCaption: 'In. Those need urgent help.',
     },
     {
       durationSec: 4,

@@ -3,8 +3,9 @@ export const DROP_THE_LOAD = {
   coachId: 'theo',
   name: 'Drop the load',
   technique: 'movement',
-  concerns: ['anger', 'stress', 'burnout', 'lowEnergy', 'relationships', 'overthinking'],
+  concerns: ['anger', 'stress', 'burnout', 'lowEnergy', 'relationships', 'overthinking', 'lowMood'],
   requiredTraits: [],
+  excludedTraits: [],
   isFree: false,
   scene: 'coach',
   steps: [

@@ -5,6 +5,7 @@ export const FEET_ON_THE_FLOOR = {
   technique: 'meditation',
   concerns: ['panic', 'anxiety', 'stress', 'lackOfFocus', 'overthinking'],
   requiredTraits: [],
+  excludedTraits: [],
   isFree: true,
   scene: 'coach',
   steps: [
@@ -29,6 +30,8 @@ export const FEET_ON_THE_FLOOR = {
       cue: 'Look around',
       hint: 'Find three solid things',
       caption: 'Now look around. Find three solid things. That’s where you are.',
+      panicCaption:
+        'Look around. Find three solid things. New chest pain, fainting or severe breathlessness? Get urgent help.',
     },
     {
       durationSec: 5,

@@ -5,6 +5,7 @@ export const ONE_SHORT_HELLO = {
   technique: 'cbt',
   concerns: ['loneliness', 'lowMood'],
   requiredTraits: [],
+  excludedTraits: ['sorrow'],
   isFree: true,
   scene: 'prompt',
   steps: [

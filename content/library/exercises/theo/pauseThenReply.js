@@ -5,6 +5,7 @@ export const PAUSE_THEN_REPLY = {
   technique: 'cbt',
   concerns: ['anger', 'relationships'],
   requiredTraits: ['reply'],
+  excludedTraits: [],
   isFree: false,
   scene: 'prompt',
   steps: [

@@ -5,6 +5,7 @@ export const PRESS_AND_RESET = {
   technique: 'movement',
   concerns: ['lowEnergy', 'lackOfFocus', 'burnout'],
   requiredTraits: [],
+  excludedTraits: ['unwell', 'overload'],
   isFree: false,
   scene: 'coach',
   steps: [

@@ -5,6 +5,7 @@ export const SAY_IT_STRAIGHT = {
   technique: 'cbt',
   concerns: ['relationships', 'anger'],
   requiredTraits: ['grievance'],
+  excludedTraits: [],
   isFree: false,
   scene: 'prompt',
   steps: [

@@ -5,6 +5,7 @@ export const TENSE_AND_LET_GO = {
   technique: 'sleep',
   concerns: ['poorSleep'],
   requiredTraits: [],
+  excludedTraits: ['unwell'],
   isFree: false,
   scene: 'night',
   steps: [

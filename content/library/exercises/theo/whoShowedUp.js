@@ -5,6 +5,7 @@ export const WHO_SHOWED_UP = {
   technique: 'cbt',
   concerns: ['loneliness', 'lowMood', 'relationships'],
   requiredTraits: ['reconnection'],
+  excludedTraits: [],
   isFree: false,
   scene: 'prompt',
   steps: [

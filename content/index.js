@@ -1,0 +1,2 @@
+export { buildStarterCatalog } from './catalog/buildStarterCatalog.js';
+export { publishStarterLibrary } from './catalog/publishStarterLibrary.js';
