@@ -12,12 +12,16 @@ import { createErrorHandler } from './http/errorHandler.js';
 import { ApiError } from './http/errors.js';
 import { createRequestLogger } from './http/requestLogger.js';
 import { createMediaRouter } from './media/routes.js';
+import { createPageRouter } from './pages/routes.js';
 import { createProfileRouter } from './profile/routes.js';
 import { createSeriesProgressRouter } from './seriesProgress/routes.js';
 import { createSessionRouter } from './sessions/routes.js';
 
 // The largest body is an App Store receipt with its certificate chain, about 6 kB.
 const MAX_BODY_SIZE = '32kb';
+
+// The pages use only relative URLs, and this directive would break their forms on plain HTTP.
+const HELMET_OPTIONS = { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } };
 
 function preventCaching(request, response, next) {
   response.setHeader('Cache-Control', 'no-store');
@@ -34,6 +38,7 @@ export function createApp({
   signingSecret,
   trustedProxyCount = 0,
   storeVerifiers = {},
+  operator,
 }) {
   const oneTimeCodes = createOneTimeCodes({ database, mailer, clock, signingSecret });
 
@@ -44,7 +49,7 @@ export function createApp({
   // One playback makes many range requests, so media skips the middleware below.
   app.use(createMediaRouter({ database, clock, mediaDirectory, signingSecret }));
 
-  app.use(createRequestLogger(logger), helmet(), preventCaching);
+  app.use(createRequestLogger(logger), helmet(HELMET_OPTIONS), preventCaching);
   app.use(express.json({ limit: MAX_BODY_SIZE }));
 
   app.get('/healthz', async (request, response) => {
@@ -52,6 +57,7 @@ export function createApp({
     response.json({ status: 'ok' });
   });
   app.use(createAuthRouter({ database, clock, oneTimeCodes }));
+  app.use(createPageRouter({ logger, oneTimeCodes, signingSecret, operator }));
 
   app.use(createAuthentication({ database, clock }));
   app.use(createCatalogRouter({ database }));

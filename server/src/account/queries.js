@@ -22,5 +22,6 @@ export async function lockAccount(client, accountId) {
 
 /** Every table with member data references accounts with ON DELETE CASCADE. */
 export async function deleteAccountByEmail(database, email) {
-  await database.query('DELETE FROM accounts WHERE email = $1', [email]);
+  const { rowCount } = await database.query('DELETE FROM accounts WHERE email = $1', [email]);
+  return rowCount > 0;
 }

@@ -1,3 +1,5 @@
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
 
@@ -20,4 +22,14 @@ export async function migrateDatabase(database) {
   } finally {
     client.release();
   }
+}
+
+export async function listPendingMigrations(database) {
+  const { rows } = await database.query('SELECT name FROM migrations');
+  const appliedNames = rows.map(({ name }) => name);
+  const fileNames = await readdir(MIGRATIONS_DIRECTORY);
+  return fileNames
+    .filter((fileName) => fileName.endsWith('.sql'))
+    .map((fileName) => path.basename(fileName, '.sql'))
+    .filter((name) => !appliedNames.includes(name));
 }

@@ -1,0 +1,22 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import { CommandError } from '@leeway/server/src/commands/runCommand.js';
+
+const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
+
+/** Runs Metro in this terminal until it exits or this process receives a stop signal. */
+export async function runMetro({ projectDirectory, port, environment }) {
+  const metroProcess = spawn(
+    process.execPath,
+    [EXPO_CLI_PATH, 'start', '--dev-client', '--port', String(port)],
+    { cwd: projectDirectory, env: { ...environment, ...process.env }, stdio: 'inherit' },
+  );
+  STOP_SIGNALS.forEach((signal) => process.on(signal, () => metroProcess.kill()));
+
+  const [exitCode] = await once(metroProcess, 'exit');
+  if (exitCode && !metroProcess.killed) {
+    throw new CommandError(`Metro exited with code ${exitCode}.`);
+  }
+}
