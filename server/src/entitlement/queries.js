@@ -1,12 +1,12 @@
-/** Returns the account's subscriptions, the one that expires last first. */
-export async function listSubscriptions(database, accountId) {
+/** Returns the account's subscriptions from the given stores, the one that expires last first. */
+export async function listSubscriptions(database, accountId, stores) {
   const { rows } = await database.query(
     `SELECT store, subscription_id AS "subscriptionId", product_id AS "productId",
             is_active AS "isActive", expires_at AS "expiresAt", next_check_at AS "nextCheckAt"
      FROM subscriptions
-     WHERE account_id = $1
+     WHERE account_id = $1 AND store = ANY($2)
      ORDER BY expires_at DESC NULLS LAST`,
-    [accountId],
+    [accountId, stores],
   );
   return rows;
 }

@@ -36,9 +36,6 @@ export async function verifyPurchase(
 async function fetchSubscriptionChanges({ storeVerifiers, logger }, subscription, now) {
   const verifier = storeVerifiers[subscription.store];
   try {
-    if (!verifier) {
-      throw new InvalidReceiptError(`store ${subscription.store} has no verifier`);
-    }
     const status = await verifier.fetchSubscription(subscription.subscriptionId, now);
     return { ...status, nextCheckAt: getNextCheckAt(status, now) };
   } catch (error) {
@@ -69,7 +66,8 @@ async function recheckIfDue(dependencies, subscription, now) {
  * so that the app does not ask a subscriber to pay again.
  */
 export async function findActiveSubscription(dependencies, { accountId, now }) {
-  const storedSubscriptions = await listSubscriptions(dependencies.database, accountId);
+  const stores = Object.keys(dependencies.storeVerifiers);
+  const storedSubscriptions = await listSubscriptions(dependencies.database, accountId, stores);
   const subscriptions = await Promise.all(
     storedSubscriptions.map((subscription) => recheckIfDue(dependencies, subscription, now)),
   );
