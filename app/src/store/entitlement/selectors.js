@@ -1,6 +1,16 @@
 import { getAccessStatus } from '@leeway/domain';
+import { createSelector } from '@reduxjs/toolkit';
 
-/** Reads the clock itself, because selectNow can be earlier than a fresh checkedAt. */
-export const selectAccessStatus = (state) => getAccessStatus(state.entitlement.record, new Date());
+import { selectNow } from '../device/selectors';
+
+export const selectEntitlement = (state) => state.entitlement.record;
+export const selectMediaToken = (state) => state.entitlement.mediaToken;
+export const selectPurchaseStage = (state) => state.entitlement.purchaseStage;
+export const selectIsPurchaseInProgress = (state) =>
+  state.entitlement.transient.isPurchaseInProgress;
+export const selectVerificationCount = (state) => state.entitlement.transient.verificationCount;
+
+/** Returns 'active', 'none' or 'unverified'. */
+export const selectAccessStatus = createSelector([selectEntitlement, selectNow], getAccessStatus);
 
 export const selectHasEntitlement = (state) => selectAccessStatus(state) === 'active';
