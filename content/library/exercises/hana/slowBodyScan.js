@@ -12,7 +12,7 @@ export const SLOW_BODY_SCAN = {
     { durationSec: 3, action: 'greet', cue: 'Lie as you like', hint: 'Skip any part you wish' },
     {
       durationSec: 12,
-      action: 'rest',
+      action: 'scanFeet',
       cue: 'Your feet',
       hint: 'Warm or cool?',
       caption:
@@ -20,14 +20,14 @@ export const SLOW_BODY_SCAN = {
     },
     {
       durationSec: 12,
-      action: 'rest',
+      action: 'scanLegs',
       cue: 'Your legs',
       hint: 'Where do they meet the bed?',
       caption: 'Where do your legs meet the bed? Notice the weight of the covers.',
     },
     {
       durationSec: 12,
-      action: 'scanChest',
+      action: 'scanBelly',
       cue: 'Your belly',
       hint: 'Rising and falling by itself',
       caption: 'Can you feel your belly rise and fall, all by itself?',

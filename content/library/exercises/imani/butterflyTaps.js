@@ -24,14 +24,14 @@ export const BUTTERFLY_TAPS = {
     },
     {
       durationSec: 10,
-      action: 'butterflyTap',
+      action: 'slowButterflyTap',
       cue: 'Slow it down',
       hint: 'Eyes open, looking around',
       caption: 'Slow it to a stroll. Keep your eyes open, and stop if it feels worse.',
     },
     {
       durationSec: 9,
-      action: 'butterflyTap',
+      action: 'slowButterflyTap',
       cue: 'Lighter now',
       hint: 'Feel each tap land',
       caption: 'Lighter now, and feel each one land. You’re doing it.',

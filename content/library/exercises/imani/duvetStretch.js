@@ -17,7 +17,7 @@ export const DUVET_STRETCH = {
     },
     {
       durationSec: 6,
-      action: 'rest',
+      action: 'scanLeftLeg',
       cue: 'Lengthen one leg',
       hint: 'Heel away from you',
       caption: 'Slide one heel away, so the leg grows long. Stop if it cramps or hurts.',
@@ -31,7 +31,7 @@ export const DUVET_STRETCH = {
     },
     {
       durationSec: 6,
-      action: 'rest',
+      action: 'scanRightLeg',
       cue: 'Now the other leg',
       hint: 'Slow and lazy',
       caption: 'Now the other heel. Make it the laziest stretch you’ve ever done.',
@@ -45,7 +45,7 @@ export const DUVET_STRETCH = {
     },
     {
       durationSec: 6,
-      action: 'rest',
+      action: 'spreadFingers',
       cue: 'Spread your fingers',
       hint: 'Arms long by your sides',
       caption: 'Reach your fingers down towards your feet, and spread them.',

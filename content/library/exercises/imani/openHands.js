@@ -17,14 +17,14 @@ export const OPEN_HANDS = {
     },
     {
       durationSec: 8,
-      action: 'scanHands',
+      action: 'uncurlFingers',
       cue: 'Uncurl your fingers',
       hint: 'One at a time',
       caption: 'Uncurl your fingers, one at a time. Skip anything that hurts.',
     },
     {
       durationSec: 8,
-      action: 'release',
+      action: 'palmsUp',
       cue: 'Turn your palms up',
       hint: 'Let them be heavy',
       caption: 'Turn your palms up and let them be heavy. That’s it.',

@@ -26,7 +26,7 @@ export const PROPER_HUG = {
     },
     {
       durationSec: 9,
-      action: 'sway',
+      action: 'hugAndSway',
       cue: 'Rock a little',
       hint: 'Side to side',
       caption: 'Now rock a little, the way you would for someone you love. That’s it.',

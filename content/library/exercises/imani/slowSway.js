@@ -27,7 +27,7 @@ export const SLOW_SWAY = {
     },
     {
       durationSec: 9,
-      action: 'sway',
+      action: 'fadingSway',
       cue: 'Smaller and smaller',
       hint: 'Until it hardly shows',
       caption: 'Now make it smaller, and smaller, until only you know it’s there.',

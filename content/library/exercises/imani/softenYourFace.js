@@ -17,7 +17,7 @@ export const SOFTEN_YOUR_FACE = {
     },
     {
       durationSec: 5,
-      action: 'scanHead',
+      action: 'liftBrows',
       cue: 'Lift your eyebrows',
       hint: 'Gently',
       caption: 'Lift your eyebrows, gently. Skip anything that’s sore.',
@@ -31,7 +31,7 @@ export const SOFTEN_YOUR_FACE = {
     },
     {
       durationSec: 7,
-      action: 'rest',
+      action: 'wiggleJaw',
       cue: 'Wiggle your jaw',
       hint: 'Slowly, side to side',
       caption: 'Wiggle your jaw slowly from side to side. That’s it.',

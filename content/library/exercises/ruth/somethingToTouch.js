@@ -12,7 +12,7 @@ export const SOMETHING_TO_TOUCH = {
     { durationSec: 3, action: 'greet', cue: 'Find something near', hint: 'A key, a sleeve, a cup' },
     {
       durationSec: 10,
-      action: 'scanHands',
+      action: 'holdCup',
       cue: 'Take it in your hand',
       hint: 'Is it warm or cool?',
       caption:
@@ -20,7 +20,7 @@ export const SOMETHING_TO_TOUCH = {
     },
     {
       durationSec: 10,
-      action: 'scanHands',
+      action: 'holdCup',
       cue: 'Run your thumb over it',
       hint: 'Rough, smooth, ridged',
       caption: 'Run your thumb over it slowly. Find a seam, or a worn place.',
@@ -29,7 +29,7 @@ export const SOMETHING_TO_TOUCH = {
     },
     {
       durationSec: 10,
-      action: 'lookAround',
+      action: 'holdCup',
       cue: 'Have a good look',
       hint: 'Find one new detail',
       caption: 'Now have a good look at it. You needn’t feel calm. Only keep it company.',

@@ -12,7 +12,7 @@ export const WARM_AND_HEAVY = {
     { durationSec: 3, action: 'greet', cue: 'Tuck yourself in', hint: 'Stop if you feel far away' },
     {
       durationSec: 13,
-      action: 'rest',
+      action: 'scanLeftArm',
       cue: 'One arm',
       hint: 'Warm and heavy',
       caption:
@@ -20,21 +20,21 @@ export const WARM_AND_HEAVY = {
     },
     {
       durationSec: 12,
-      action: 'rest',
+      action: 'scanRightArm',
       cue: 'The other arm',
       hint: 'Warm and heavy',
       caption: 'Now the other, as though someone had laid a warm towel along it.',
     },
     {
       durationSec: 12,
-      action: 'rest',
+      action: 'scanLeftLeg',
       cue: 'One leg',
       hint: 'Sinking into the bed',
       caption: 'One leg, warm and heavy, from the hip to the heel. There’s no hurry.',
     },
     {
       durationSec: 12,
-      action: 'rest',
+      action: 'scanRightLeg',
       cue: 'The other leg',
       hint: 'Too comfortable to move',
       caption: 'And the other. You could move it, but why would you?',

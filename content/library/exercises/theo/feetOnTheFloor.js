@@ -19,7 +19,7 @@ export const FEET_ON_THE_FLOOR = {
     },
     {
       durationSec: 8,
-      action: 'rest',
+      action: 'scanFeet',
       cue: 'Press your feet down',
       hint: 'Or your hands, on a chair',
       caption: 'Press your feet into the floor. Hands on a chair work too. Feel worse? Stop.',

@@ -17,7 +17,7 @@ export const TENSE_AND_LET_GO = {
     },
     {
       durationSec: 5,
-      action: 'rest',
+      action: 'scanFeet',
       cue: 'Curl your toes',
       hint: 'Gently, and keep breathing',
       caption: 'Curl your toes, gently. Injury or heart condition? Skip the tensing.',
@@ -59,7 +59,7 @@ export const TENSE_AND_LET_GO = {
     },
     {
       durationSec: 5,
-      action: 'rest',
+      action: 'scrunchFace',
       cue: 'Scrunch your face',
       hint: 'Eyes, nose and jaw',
       caption: 'Scrunch your face. Nobody’s looking.',
