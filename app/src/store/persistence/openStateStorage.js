@@ -27,7 +27,9 @@ export async function openStateStorage(keys) {
     getItem: async (key) => storedStates.get(key),
 
     /** Writes run one at a time, in call order, whether or not the previous one failed. */
-    setItem(key, state) {
+    setItem(key, stagedState) {
+      // redux-persist passes the same object each time and mutates it.
+      const state = { ...stagedState };
       const startWrite = () => writeChangedState(key, state);
       lastWrite = lastWrite.then(startWrite, startWrite);
       return lastWrite;
