@@ -1,0 +1,52 @@
+import { EventEmitter } from 'node:events';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { act } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { setRegionSettings } from './mocks/expoLocalization';
+import { setServerReachable } from './network';
+
+const deviceEvents = new EventEmitter().setMaxListeners(0);
+let isConnected = true;
+
+function addDeviceListener(eventName, listener) {
+  deviceEvents.on(eventName, listener);
+  return () => deviceEvents.off(eventName, listener);
+}
+
+/** Restores an online phone in London with empty storage. */
+export async function resetDevice() {
+  isConnected = true;
+  setServerReachable(true);
+  setRegionSettings({});
+  AppState.currentState = 'active';
+  AppState.addEventListener = (type, listener) => ({ remove: addDeviceListener(type, listener) });
+  NetInfo.addEventListener = (listener) => {
+    listener({ isConnected });
+    return addDeviceListener('connectivity', listener);
+  };
+  await AsyncStorage.clear();
+}
+
+export function setAirplaneMode(isOn) {
+  isConnected = !isOn;
+  setServerReachable(isConnected);
+  act(() => void deviceEvents.emit('connectivity', { isConnected }));
+}
+
+/** appState is 'active', 'inactive' or 'background'. */
+export function setAppState(appState) {
+  AppState.currentState = appState;
+  act(() => void deviceEvents.emit('change', appState));
+}
+
+/** Backgrounds the app, sets the device's clock to instant if given, and foregrounds the app. */
+export function returnToApp(instant) {
+  setAppState('background');
+  if (instant) {
+    jest.setSystemTime(new Date(instant));
+  }
+  setAppState('active');
+}

@@ -1,0 +1,76 @@
+import { randomBytes } from 'node:crypto';
+
+export const API_URL = process.env.TEST_API_URL;
+
+const nodeFetch = globalThis.fetch;
+let interceptor = null;
+let connection = { isOpen: true, requests: [] };
+
+/** Sends from a new client address each time, so that tests share no per-IP sign-in limit. */
+export function fetchFromServer(url, options = {}) {
+  const clientAddress = `10.${randomBytes(3).join('.')}`;
+  const headers = { ...options.headers, 'X-Forwarded-For': clientAddress };
+  return nodeFetch(url, { ...options, headers });
+}
+
+function waitForever() {
+  return new Promise(() => {});
+}
+
+/** The app's fetch. A request of a terminated app never settles, as if its process had ended. */
+export async function fetchFromApp(url, options = {}) {
+  const requestConnection = connection;
+  if (!requestConnection.isOpen) {
+    await waitForever();
+  }
+  const request = {
+    method: options.method ?? 'GET',
+    path: new URL(url).pathname,
+    body: options.body && JSON.parse(options.body),
+    signal: options.signal,
+  };
+  requestConnection.requests.push(request);
+  const forwardRequest = () => fetchFromServer(url, options);
+  try {
+    const response = await (interceptor?.(request, forwardRequest) ?? forwardRequest());
+    await response.clone().arrayBuffer();
+    return response;
+  } finally {
+    if (!requestConnection.isOpen) {
+      await waitForever();
+    }
+  }
+}
+
+export function closeConnection() {
+  connection.isOpen = false;
+}
+
+export function openConnection() {
+  connection = { isOpen: true, requests: [] };
+}
+
+/** Returns { method, path, body } for each request since the last launch. */
+export function getRequests() {
+  return connection.requests;
+}
+
+/**
+ * Calls handler(request, forwardRequest) for each of the app's requests, until called with null.
+ * The handler returns a Response or a promise of one, throws, or returns undefined to forward.
+ */
+export function interceptRequests(handler) {
+  interceptor = handler;
+}
+
+export function throwNetworkFailure() {
+  throw new TypeError('Network request failed');
+}
+
+export function setServerReachable(isReachable) {
+  interceptRequests(isReachable ? null : throwNetworkFailure);
+}
+
+export function buildErrorResponse(status, code) {
+  return new Response(JSON.stringify({ error: { code, message: code } }), { status });
+}
