@@ -1,3 +1,121 @@
-export function HealthPermissionScreen() {
-  return null;
+import Lock from 'lucide-react-native/icons/lock';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState } from 'react';
+import { View } from 'react-native';
+import Toast from 'react-native-toast-message';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { showErrorToast } from '../../adapters/toast';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { useServices } from '../../services/ServicesContext';
+import { selectAccessStatus } from '../../store/entitlement/selectors';
+import { selectHealthAccess } from '../../store/health/selectors';
+import { healthPromptSkipped } from '../../store/health/slice';
+import { requestHealthAccess } from '../../store/health/thunks';
+import { createStylesHook } from '../../theme/createStylesHook';
+import { describeAccessProblem } from './accessProblems';
+import { HealthDataList } from './components/HealthDataList';
+import { HealthStatusNotice } from './components/HealthStatusNotice';
+
+/** Shown once after onboarding as HealthSetup, and later as HealthPermission to reconnect. */
+export function HealthPermissionScreen({ navigation, route }) {
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const { healthSource } = useServices();
+  const access = useSelector(selectHealthAccess);
+  const isFreeMember = useSelector(selectAccessStatus) === 'none';
+  const [isRequesting, setIsRequesting] = useState(false);
+  const isSetup = route.name === 'HealthSetup';
+  const { storeName } = healthSource;
+
+  async function handleAllow() {
+    setIsRequesting(true);
+    try {
+      const problem = describeAccessProblem(await dispatch(requestHealthAccess()), storeName);
+      if (problem) {
+        Toast.show({ type: 'info', text1: problem.title });
+      } else if (!isSetup && navigation.isFocused()) {
+        navigation.goBack();
+      }
+    } catch {
+      showErrorToast(`${storeName} didn’t respond. Please try again.`);
+    } finally {
+      setIsRequesting(false);
+    }
+  }
+
+  function handleOpenSettings() {
+    healthSource.openSettings().catch(() => showErrorToast(`Leeway couldn’t open ${storeName}.`));
+  }
+
+  function renderFooter() {
+    if (!isRequesting && access === 'granted') {
+      return <Button label={`Open ${storeName}`} onPress={handleOpenSettings} />;
+    }
+    if (access === 'updateRequired') {
+      return <Button label={`Get ${storeName}`} onPress={handleOpenSettings} />;
+    }
+    if (access === 'unavailable') {
+      return null;
+    }
+    return (
+      <View style={styles.actions}>
+        {isSetup && (
+          <Button
+            label="Skip"
+            variant="secondary"
+            disabled={isRequesting}
+            onPress={() => dispatch(healthPromptSkipped())}
+            style={styles.action}
+          />
+        )}
+        <Button
+          label="Allow"
+          isLoading={isRequesting}
+          onPress={handleAllow}
+          style={styles.action}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <Screen
+      title="Health data"
+      onBack={isSetup ? undefined : navigation.goBack}
+      footer={renderFooter()}
+    >
+      {!isRequesting && <HealthStatusNotice onOpenSettings={handleOpenSettings} />}
+      <View style={styles.introduction}>
+        <AppText variant="headline" accessibilityRole="header">
+          See how your body is doing
+        </AppText>
+        <AppText>
+          Leeway reads four things from {storeName} for your daily Mental Fitness score.
+        </AppText>
+      </View>
+      {isFreeMember && (
+        <Notice
+          icon={Lock}
+          message="The score needs a Leeway Plus subscription. You can connect now or later."
+        />
+      )}
+      <HealthDataList />
+      <Notice
+        tone="success"
+        icon={ShieldCheck}
+        title="Read-only, and it stays on this phone"
+        message="Leeway never changes your health data, and never sends it to us or anyone else."
+      />
+    </Screen>
+  );
 }
+
+const useStyles = createStylesHook(({ spacing }) => ({
+  introduction: { gap: spacing.xs },
+  actions: { flexDirection: 'row', gap: spacing.md },
+  action: { flex: 1 },
+}));

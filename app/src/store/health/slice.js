@@ -1,3 +1,32 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { replaceHealthDayRange } from '@leeway/domain';
+import { createSlice, original } from '@reduxjs/toolkit';
 
-export const healthSlice = createSlice({ name: 'health', initialState: {}, reducers: {} });
+/** This state stays on the device: no part of it enters the sync queue. */
+export const healthSlice = createSlice({
+  name: 'health',
+  initialState: {
+    // 'notRequested', 'skipped', or the HealthSource's last answer.
+    access: 'notRequested',
+    days: [],
+    transient: { readStatus: 'pending' },
+  },
+  reducers: {
+    healthAccessChanged(state, { payload: access }) {
+      state.access = access;
+    },
+    healthPromptSkipped(state) {
+      state.access = 'skipped';
+    },
+    healthDaysRead(state, { payload: range }) {
+      // original() avoids creating a draft for each day of a long history.
+      state.days = replaceHealthDayRange(original(state).days, range);
+      state.transient.readStatus = 'succeeded';
+    },
+    healthReadFailed(state) {
+      state.transient.readStatus = 'failed';
+    },
+  },
+});
+
+export const { healthAccessChanged, healthPromptSkipped, healthDaysRead, healthReadFailed } =
+  healthSlice.actions;

@@ -1,0 +1,30 @@
+import { useSelector } from 'react-redux';
+
+import { getRatingOption } from '../../../components/ratingScales';
+import { selectTimezone } from '../../../store/device/selectors';
+import { formatClockTime } from '../dateLabels';
+import { DetailRow } from './DetailRow';
+
+/** dateLabel is optional text that precedes the time. */
+export function CheckInRow({ checkIn, dateLabel }) {
+  const timezone = useSelector(selectTimezone);
+  const mood = getRatingOption('mood', checkIn.mood);
+  const stress = getRatingOption('stress', checkIn.stress);
+  const details = [
+    dateLabel,
+    formatClockTime(checkIn.at, timezone),
+    checkIn.source === 'postClass' && 'after a class',
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <DetailRow
+      icon={mood.icon}
+      tone={mood.tone}
+      title={`Mood: ${mood.label} · Stress: ${stress.label}`}
+      detail={details}
+      accessibilityLabel={`Check-in: mood ${mood.value} of 5, stress ${stress.value} of 5. ${details}`}
+    />
+  );
+}
