@@ -1,4 +1,5 @@
 export * from './breathingTimeline.js';
 export * from './crisisLines.js';
 export * from './cues.js';
+export * from './safetyAdvice.js';
 export * from './watchedRanges.js';

@@ -4,6 +4,7 @@ import {
   recordPlaybackPosition,
   recordSeek,
 } from '@leeway/domain';
+
 import { openVideo } from './openVideo';
 
 /** iOS reports no error for a transfer that stalls, so `loading` needs its own limit. */
@@ -66,6 +67,7 @@ export function createPlayback({ getSource, shouldRetrySilently }) {
       video.observe({
         onLoad: handleLoad,
         onStatusChange: setStatus,
+        onPauseChange: (isPaused) => setState({ isPaused }),
         onPosition: (positionSec) => setProgress(recordPlaybackPosition(progress, positionSec)),
         onError: canRetry ? () => load({ isRetry: true }) : handleFailure,
       });

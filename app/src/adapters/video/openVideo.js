@@ -16,7 +16,7 @@ export function openVideo(source) {
    * Calls onLoad once, when the video can first be controlled. onStatusChange receives 'loading',
    * 'ready' or, once, 'ended'.
    */
-  function observe({ onLoad, onStatusChange, onPosition, onError }) {
+  function observe({ onLoad, onStatusChange, onPauseChange, onPosition, onError }) {
     function handleReady() {
       if (!isLoaded) {
         isLoaded = true;
@@ -31,6 +31,11 @@ export function openVideo(source) {
       if (status === 'readyToPlay') handleReady();
       else if (status === 'loading') onStatusChange('loading');
       else if (status === 'error') onError();
+    }
+
+    // The system also pauses, for a phone call or unplugged headphones. Buffering is not a pause.
+    function handlePlayingChange({ isPlaying }) {
+      if (isPlaying || player.status === 'readyToPlay') onPauseChange(!isPlaying);
     }
 
     function handleTimeUpdate({ currentTime }) {
@@ -49,6 +54,7 @@ export function openVideo(source) {
 
     subscriptions = [
       player.addListener('statusChange', handleStatusChange),
+      player.addListener('playingChange', handlePlayingChange),
       player.addListener('timeUpdate', handleTimeUpdate),
       player.addListener('playToEnd', handlePlayToEnd),
     ];

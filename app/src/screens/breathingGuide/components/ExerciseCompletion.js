@@ -1,3 +1,4 @@
+import { URGENT_CARE_ADVICE } from '@leeway/domain';
 import { StatusBar } from 'expo-status-bar';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -9,7 +10,6 @@ import { CompletionEmblem } from '../../../components/CompletionEmblem';
 import { CrisisLine } from '../../../components/CrisisLine';
 import { GradientView } from '../../../components/GradientView';
 import { MetricTiles } from '../../../components/MetricTiles';
-import { URGENT_CARE_ADVICE } from '../../../components/safetyAdvice';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { createStylesHook } from '../../../theme/createStylesHook';
 

@@ -1,0 +1,51 @@
+import { getCaptionText } from '@leeway/domain';
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { TextLink } from '../../../components/TextLink';
+import { useAnnouncement } from '../../../components/useAnnouncement';
+import { createStylesHook } from '../../../theme/createStylesHook';
+import { useCues } from '../useCues';
+import { usePlaybackState } from '../usePlayback';
+
+export function Caption({ playback, captionsPath }) {
+  const styles = useStyles();
+  const { cues, hasFailed, retryLoading } = useCues(captionsPath);
+  const text = usePlaybackState(playback, ({ positionSec }) => getCaptionText(cues, positionSec));
+
+  useAnnouncement(text);
+
+  if (hasFailed) {
+    return (
+      <TextLink
+        label="Captions couldn’t load. Try again"
+        color="onPrimary"
+        accessibilityRole="button"
+        onPress={retryLoading}
+        style={styles.caption}
+      />
+    );
+  }
+  if (!text) return null;
+  return (
+    <View style={styles.caption}>
+      <AppText variant="bodyStrong" color="onPrimary" align="center">
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, radius, spacing }) => ({
+  caption: {
+    zIndex: 1,
+    alignSelf: 'center',
+    marginHorizontal: spacing.md,
+    // The caption overlaps the scrim's fade, which keeps it below the video's own text.
+    marginBottom: -spacing.xl,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
+    backgroundColor: colors.mediaScrim,
+  },
+}));

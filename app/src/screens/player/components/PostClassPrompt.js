@@ -1,0 +1,61 @@
+import { isDistressed } from '@leeway/domain';
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { CalmNowOffer } from '../../../components/CalmNowOffer';
+import { RatingScale } from '../../../components/RatingScale';
+import { useAnnouncement } from '../../../components/useAnnouncement';
+import { createStylesHook } from '../../../theme/createStylesHook';
+import { BottomSheet } from './BottomSheet';
+
+const QUESTION = 'How do you feel now?';
+
+/** prompt is the value of usePostClassPrompt. */
+export function PostClassPrompt({ prompt, hasCrisisLine }) {
+  const styles = useStyles();
+  const { answers, setAnswers, submitAnswers, skipAnswers, openBreathingGuide } = prompt;
+  const hasOffer = isDistressed(answers);
+
+  useAnnouncement(QUESTION);
+  useAnnouncement(hasOffer && 'That sounds hard. Calm now is just above this question.');
+
+  // The sheet grows upwards, so an offer at its top moves no control under the member's thumb.
+  return (
+    <BottomSheet
+      hasCrisisLine={hasCrisisLine}
+      actions={
+        <View style={styles.actions}>
+          <Button label="Skip" variant="secondary" onPress={skipAnswers} style={styles.action} />
+          <Button
+            label="Done"
+            disabled={answers.mood === null}
+            onPress={submitAnswers}
+            style={styles.action}
+          />
+        </View>
+      }
+    >
+      {hasOffer && <CalmNowOffer onPress={openBreathingGuide} />}
+      <AppText variant="title" accessibilityRole="header">
+        {QUESTION}
+      </AppText>
+      <RatingScale
+        variant="mood"
+        value={answers.mood}
+        onChange={(mood) => setAnswers({ ...answers, mood })}
+      />
+      <RatingScale
+        variant="stress"
+        label="And your stress? (optional)"
+        value={answers.stress}
+        onChange={(stress) => setAnswers({ ...answers, stress })}
+      />
+    </BottomSheet>
+  );
+}
+
+const useStyles = createStylesHook(({ spacing }) => ({
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  action: { flex: 1 },
+}));
