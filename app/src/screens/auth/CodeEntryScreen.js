@@ -1,3 +1,80 @@
-export function CodeEntryScreen() {
-  return null;
+import { useState } from 'react';
+import Toast from 'react-native-toast-message';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Screen } from '../../components/Screen';
+import { ScreenIntro } from '../../components/ScreenIntro';
+import { requestSignInCode, signIn } from '../../store/account/thunks';
+import { CODE_LENGTH, CodeField } from './components/CodeField';
+import { FailureNotice } from './components/FailureNotice';
+import { ResendButton } from './components/ResendButton';
+import { useSignInRequest } from './useSignInRequest';
+
+export function CodeEntryScreen({ navigation, route }) {
+  const { email } = route.params;
+  const [code, setCode] = useState('');
+  const [resendCount, setResendCount] = useState(0);
+  const verification = useSignInRequest();
+  const resend = useSignInRequest();
+  const { failure } = verification;
+
+  async function submitCode(submittedCode) {
+    if (submittedCode.length < CODE_LENGTH) {
+      verification.setFailure({ kind: 'input', message: `Enter all ${CODE_LENGTH} digits.` });
+      return;
+    }
+    const outcome = await verification.sendRequest(signIn({ email, code: submittedCode }));
+    if (outcome === 'input') {
+      setCode('');
+    }
+  }
+
+  function changeCode(nextCode) {
+    if (nextCode === code || verification.isPending) {
+      return;
+    }
+    setCode(nextCode);
+    verification.setFailure(null);
+    if (nextCode.length === CODE_LENGTH) {
+      submitCode(nextCode);
+    }
+  }
+
+  async function resendCode() {
+    const outcome = await resend.sendRequest(requestSignInCode(email));
+    if (outcome === 'success') {
+      setCode('');
+      setResendCount(resendCount + 1);
+      verification.setFailure(null);
+      Toast.show({ type: 'success', text1: 'A new code is on its way' });
+    }
+  }
+
+  return (
+    <Screen title="Sign in" onBack={navigation.goBack}>
+      <ScreenIntro title="Check your email">
+        We sent a code to <AppText variant="bodyStrong">{email}</AppText>. It works for 10 minutes.
+      </ScreenIntro>
+      <Card>
+        <CodeField
+          value={code}
+          error={failure?.kind === 'input' ? failure.message : null}
+          onChange={changeCode}
+        />
+        <FailureNotice failure={failure} />
+        <Button
+          label={failure?.kind === 'transient' ? 'Try again' : 'Continue'}
+          isLoading={verification.isPending}
+          onPress={() => submitCode(code)}
+        />
+        <ResendButton key={resendCount} isLoading={resend.isPending} onPress={resendCode} />
+        <FailureNotice failure={resend.failure} />
+      </Card>
+      <AppText variant="label" color="textSecondary" align="center">
+        No email? Look in your spam folder.
+      </AppText>
+    </Screen>
+  );
 }

@@ -1,3 +1,75 @@
-export function WelcomeScreen() {
-  return null;
+import { StatusBar } from 'expo-status-bar';
+import Wind from 'lucide-react-native/icons/wind';
+import { ScrollView, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { TextLink } from '../../components/TextLink';
+import { useBottomInset } from '../../components/useBottomInset';
+import { selectIsSignInExpired } from '../../store/account/selectors';
+import { createStylesHook } from '../../theme/createStylesHook';
+import { WelcomeHero } from './components/WelcomeHero';
+
+const LINK_LABELS_BY_DOCUMENT_ID = { help: 'Help', privacy: 'Privacy', terms: 'Terms' };
+
+export function WelcomeScreen({ navigation }) {
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
+  const isSignInExpired = useSelector(selectIsSignInExpired);
+
+  return (
+    <ScrollView bounces={false} contentContainerStyle={styles.content}>
+      <StatusBar style="light" />
+      <WelcomeHero />
+      <View style={[styles.actions, { marginBottom: bottomInset }]}>
+        {isSignInExpired && (
+          <Notice
+            title="Your sign-in has expired"
+            message="Sign in again to carry on. Nothing has been lost."
+          />
+        )}
+        <Button label="Sign in" onPress={() => navigation.navigate('EmailEntry')} />
+        <Button
+          label="Calm now"
+          icon={Wind}
+          variant="secondary"
+          accessibilityHint="Starts one minute of guided breathing. No account needed."
+          onPress={() => navigation.navigate('BreathingGuide')}
+        />
+        <View style={styles.legal}>
+          <AppText variant="caption" color="textSecondary" align="center">
+            Leeway is not a medical service. In an emergency, call your local emergency number.
+          </AppText>
+          <View style={styles.links}>
+            {Object.entries(LINK_LABELS_BY_DOCUMENT_ID).map(([documentId, label]) => (
+              <TextLink
+                key={documentId}
+                label={label}
+                onPress={() => navigation.navigate('Document', { documentId })}
+              />
+            ))}
+          </View>
+        </View>
+      </View>
+    </ScrollView>
+  );
 }
+
+const useStyles = createStylesHook(({ colors, spacing }) => ({
+  content: { flexGrow: 1, backgroundColor: colors.background },
+  actions: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.background,
+  },
+  legal: { marginTop: spacing.xs },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.xxl,
+  },
+}));
