@@ -7,6 +7,7 @@ import { LogoMark } from '../../../components/LogoMark';
 import { DAY_ARTWORK_COLORS, NIGHT_ARTWORK_COLORS } from '../../../theme/artworkColors';
 import { createStylesHook } from '../../../theme/createStylesHook';
 import { useTheme } from '../../../theme/useTheme';
+import { SeascapeArtwork } from './SeascapeArtwork';
 
 const COMPACT_WINDOW_HEIGHT = 660;
 
