@@ -2,6 +2,10 @@ import { selectHasEntitlement } from './selectors';
 import { purchaseProgressChanged, purchaseRecoveryRequested, purchaseStageChanged } from './slice';
 import { syncEntitlement, verifyPurchase } from './thunks';
 
+export function fetchOffers() {
+  return (dispatch, getState, { billing }) => billing.getOffers();
+}
+
 /** Opens the store's sheet. The stage is stored first, because the process can end during payment. */
 function requestPayment(productId) {
   return async (dispatch, getState, { billing, persistor }) => {

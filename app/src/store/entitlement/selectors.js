@@ -14,3 +14,7 @@ export const selectVerificationCount = (state) => state.entitlement.transient.ve
 export const selectAccessStatus = createSelector([selectEntitlement, selectNow], getAccessStatus);
 
 export const selectHasEntitlement = (state) => selectAccessStatus(state) === 'active';
+
+/** True after a payment whose verification got no verdict, until one arrives. */
+export const selectHasUnverifiedPayment = (state) =>
+  selectPurchaseStage(state) === 'paid' && !selectIsPurchaseInProgress(state);

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { createStylesHook } from '../../../theme/createStylesHook';
+import { useLargeText } from '../../../theme/useLargeText';
+import { useCheckout } from '../useCheckout';
+import { usePlans } from '../usePlans';
+import { BenefitList } from './BenefitList';
+import { PaywallFrame } from './PaywallFrame';
+import { PaywallHero } from './PaywallHero';
+import { PlanPicker } from './PlanPicker';
+import { RenewalTerms } from './RenewalTerms';
+
+export function OffersView({ destination }) {
+  const styles = useStyles();
+  const isTextLarge = useLargeText();
+  const { plans, reloadPlans } = usePlans();
+  const { runningAction, notice, buyPlan, restorePurchase } = useCheckout();
+  const [selectedProductId, setSelectedProductId] = useState(null);
+  const selectedPlan =
+    plans?.find(({ productId }) => productId === selectedProductId) ?? plans?.[0];
+  const isBusy = runningAction !== null;
+
+  const actions = (
+    <View style={styles.actions}>
+      {notice && <Notice {...notice} style={styles.notice} />}
+      {selectedPlan && (
+        <Button
+          label={`Buy for ${selectedPlan.displayPrice} a ${selectedPlan.period}`}
+          isLoading={runningAction === 'purchase'}
+          disabled={isBusy}
+          onPress={() => buyPlan(selectedPlan)}
+        />
+      )}
+      <Button
+        label="Restore purchase"
+        variant="text"
+        isLoading={runningAction === 'restore'}
+        disabled={isBusy}
+        onPress={restorePurchase}
+      />
+    </View>
+  );
+
+  // With large text, pinned actions would leave no room for the content.
+  return (
+    <PaywallFrame footer={!isTextLarge && actions}>
+      <PaywallHero destination={destination} />
+      <BenefitList />
+      <PlanPicker
+        plans={plans}
+        selectedPlan={selectedPlan}
+        disabled={isBusy}
+        onSelect={setSelectedProductId}
+        onRetry={reloadPlans}
+      />
+      {isTextLarge && actions}
+      <RenewalTerms />
+    </PaywallFrame>
+  );
+}
+
+const useStyles = createStylesHook(({ spacing }) => ({
+  actions: { gap: spacing.xs, marginBottom: -spacing.sm },
+  notice: { marginBottom: spacing.sm },
+}));
