@@ -1,6 +1,6 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
-const HOME_CHECK_IN_WINDOW_MS = 30 * millisecondsInMinute;
+export const HOME_CHECK_IN_WINDOW_MS = 30 * millisecondsInMinute;
 const MOOD_BEFORE_WINDOW_MS = 2 * millisecondsInHour;
 const LOWEST_MOOD = 1;
 const HIGHEST_STRESS = 5;

@@ -54,7 +54,7 @@ export async function launchSignedInApp({ healthAnswer = 'Skip', ...options } = 
   const { member, services } = await launchSignedInStore(options);
   await terminateApp();
   await launchApp(services);
-  if (healthAnswer && !screen.queryByRole('tab', { name: 'Home' })) {
+  if (healthAnswer) {
     await pressButton(healthAnswer);
     await screen.findByRole('tab', { name: 'Home' });
   }
