@@ -2,6 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { CommandError } from '../commands/runCommand.js';
 
 const HASH_LENGTH = 12;
 
@@ -12,17 +13,26 @@ export function buildMediaFileName(name, content) {
   return `${stem.replace(/[^A-Za-z0-9]+/g, '-')}.${hash}${extension}`;
 }
 
+/** Writes through a rename, so an interrupted write never leaves a partial file at filePath. */
+export async function writeFileAtomically(filePath, content) {
+  const directory = path.dirname(filePath);
+  const temporaryPath = path.join(directory, `.${randomUUID()}.tmp`);
+  try {
+    await mkdir(directory, { recursive: true });
+    await writeFile(temporaryPath, content);
+    await rename(temporaryPath, filePath);
+  } catch (error) {
+    throw new CommandError(`Cannot write to MEDIA_DIRECTORY: ${error.message}`);
+  }
+}
+
 /** Writes content to mediaDirectory, unless it is already there, and returns its file name. */
 export async function storeMediaContent(mediaDirectory, name, content) {
   const fileName = buildMediaFileName(name, content);
   const filePath = path.join(mediaDirectory, fileName);
-  if (existsSync(filePath)) return fileName;
-
-  // The rename is atomic, so an interrupted write never leaves a partial file under fileName.
-  const temporaryPath = path.join(mediaDirectory, `.${randomUUID()}.tmp`);
-  await mkdir(mediaDirectory, { recursive: true });
-  await writeFile(temporaryPath, content);
-  await rename(temporaryPath, filePath);
+  if (!existsSync(filePath)) {
+    await writeFileAtomically(filePath, content);
+  }
   return fileName;
 }
 

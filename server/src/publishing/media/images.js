@@ -1,0 +1,40 @@
+import { runFfmpeg } from './ffmpeg.js';
+
+const IMAGE_SIZE = 480;
+const IMAGE_FORMATS = 'image2,jpeg_pipe,png_pipe,webp_pipe';
+
+function getInputArguments(sourcePath) {
+  return ['-format_whitelist', IMAGE_FORMATS, '-i', `file:${sourcePath}`];
+}
+
+/** Returns the ffmpeg arguments that write the centre square of one frame as WebP. */
+export function getImageOutputArguments(outputPath, precedingFilters = []) {
+  const filters = [
+    ...precedingFilters,
+    `scale=${IMAGE_SIZE}:${IMAGE_SIZE}:force_original_aspect_ratio=increase`,
+    'format=bgra',
+    `crop=${IMAGE_SIZE}:${IMAGE_SIZE}`,
+  ];
+  return [
+    '-vf',
+    filters.join(','),
+    '-frames:v',
+    '1',
+    '-c:v',
+    'libwebp',
+    '-quality',
+    '82',
+    outputPath,
+  ];
+}
+
+export async function checkImage(sourcePath) {
+  await runFfmpeg(
+    ['-xerror', ...getInputArguments(sourcePath), '-f', 'null', '-'],
+    'is not a readable JPEG, PNG or WebP image. Export it as one of those.',
+  );
+}
+
+export async function convertImage(sourcePath, outputPath) {
+  await runFfmpeg([...getInputArguments(sourcePath), ...getImageOutputArguments(outputPath)]);
+}

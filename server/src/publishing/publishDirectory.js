@@ -1,0 +1,91 @@
+import { CatalogValidationError, publishCatalog } from '../catalog/publishCatalog.js';
+import { listCatalogRecords } from '../catalog/queries.js';
+import { buildCatalogRecords, getColumnName, getConversions } from './catalogRecords.js';
+import { createMediaPlanner } from './media/createMediaPlanner.js';
+import { storeConversion } from './media/storeConversion.js';
+import { DirectoryValidationError, collectProblem } from './problems.js';
+import { createFileFinder } from './sourceFiles.js';
+import { readSpreadsheets } from './spreadsheets/readSpreadsheets.js';
+
+function getCellKey({ fileName, rowNumber, column }) {
+  return `${fileName}:${rowNumber}:${column}`;
+}
+
+/** Locates the problems that publishCatalog found, except in cells that knownProblems cover. */
+function locateCatalogProblems(catalogProblems, rows, knownProblems) {
+  const knownCellKeys = new Set(knownProblems.map(getCellKey));
+  return catalogProblems.flatMap(({ kind, id, field, message }) => {
+    const column = getColumnName(field);
+    // An id that is repeated or invalid matches several rows.
+    const cells = rows
+      .filter((row) => row.kind === kind && row.values.id === id)
+      .map(({ location }) => ({ ...location, column }));
+    if (cells.some((cell) => knownCellKeys.has(getCellKey(cell)))) return [];
+    return { fileName: `${kind}.csv`, ...cells[0], message: `${message}.` };
+  });
+}
+
+/** Calls publishCatalog, and reports its problems together with knownProblems. */
+async function publishRows(database, rows, { isDryRun, knownProblems = [] }) {
+  try {
+    return await publishCatalog(database, buildCatalogRecords(rows), { isDryRun });
+  } catch (error) {
+    if (!(error instanceof CatalogValidationError)) throw error;
+    const catalogProblems = locateCatalogProblems(error.problems, rows, knownProblems);
+    throw new DirectoryValidationError([...knownProblems, ...catalogProblems]);
+  }
+}
+
+async function storeNewMedia(rows, { mediaDirectory, onProgress }) {
+  const locationsByConversion = new Map();
+  for (const { location, values } of rows) {
+    for (const [column, conversion] of Object.entries(getConversions(values))) {
+      if (conversion && !conversion.isStored) {
+        locationsByConversion.set(conversion, { ...location, column });
+      }
+    }
+  }
+  if (locationsByConversion.size === 0) return;
+
+  const problems = [];
+  const progress = { stage: 'Converting media', totalCount: locationsByConversion.size };
+  onProgress({ ...progress, completedCount: 0 });
+  for (const [index, [conversion, location]] of [...locationsByConversion].entries()) {
+    await collectProblem(problems, location, () => storeConversion(mediaDirectory, conversion));
+    onProgress({ ...progress, completedCount: index + 1 });
+  }
+  if (problems.length > 0) throw new DirectoryValidationError(problems);
+}
+
+/**
+ * Publishes the spreadsheets and media in directory, all or nothing, and returns the result of
+ * publishCatalog. onProgress receives { stage, completedCount, totalCount }.
+ */
+export async function publishDirectory({
+  database,
+  mediaDirectory,
+  directory,
+  isDryRun = false,
+  onProgress = () => {},
+}) {
+  const findFile = await createFileFinder(directory);
+  const { rows, problems, isComplete } = await readSpreadsheets({
+    findFile,
+    media: createMediaPlanner({ findFile, mediaDirectory }),
+    storedCatalog: await listCatalogRecords(database),
+    onProgress,
+  });
+  // With rows missing, the catalog's rules would report every reference to them.
+  if (!isComplete) throw new DirectoryValidationError(problems);
+
+  const plannedChanges = await publishRows(database, rows, {
+    isDryRun: true,
+    knownProblems: problems,
+  });
+  if (problems.length > 0) throw new DirectoryValidationError(problems);
+  if (isDryRun) return plannedChanges;
+
+  // Media is stored first, so a phone never receives a record whose files are missing.
+  await storeNewMedia(rows, { mediaDirectory, onProgress });
+  return publishRows(database, rows, { isDryRun: false });
+}

@@ -1,0 +1,38 @@
+import { InputError } from '../problems.js';
+import { normalizeLabel } from './cellParsers.js';
+
+/**
+ * Returns a lookup of coaches or classes by id, name or title. labelsById is a Map.
+ * isComplete is false when their spreadsheet has unreadable rows. An unknown reference may be to
+ * one of those rows, so it is then not reported.
+ */
+export function createReferenceIndex({ kind, labelsById, isComplete }) {
+  const idsByKey = new Map();
+  for (const [id, label] of labelsById) {
+    for (const key of [`id:${id.toLowerCase()}`, `label:${normalizeLabel(label)}`]) {
+      idsByKey.set(key, [...(idsByKey.get(key) ?? []), id]);
+    }
+  }
+
+  function findIds(text) {
+    if (labelsById.has(text)) return [text];
+    return (
+      idsByKey.get(`id:${text.toLowerCase()}`) ??
+      idsByKey.get(`label:${normalizeLabel(text)}`) ??
+      []
+    );
+  }
+
+  function resolveId(text) {
+    const ids = findIds(text);
+    if (ids.length > 1) {
+      throw new InputError(`"${text}" could be ${ids.join(' or ')}. Use the id.`);
+    }
+    if (ids.length === 0 && isComplete) {
+      throw new InputError(`"${text}" is neither published nor in ${kind}.csv.`);
+    }
+    return ids[0] ?? text;
+  }
+
+  return { resolveId, hasMatch: (text) => findIds(text).length > 0 };
+}
