@@ -4,7 +4,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { rankPlayableClasses } from '../recommendations/recommendClasses.js';
 import { addDaysToDate, getLocalDate, getLocalMinuteOfDay } from '../time/localTime.js';
 import { isInQuietHours } from './quietHours.js';
-import { getReminderId, getSlotToggleKey, REMINDER_SLOTS } from './slots.js';
+import { getReminderId, isSlotEnabled, REMINDER_SLOTS } from './slots.js';
 
 // Three slots give 42 notifications; iOS keeps at most 64.
 const PLAN_DAY_COUNT = 14;
@@ -57,8 +57,7 @@ function assignClasses(slot, occurrences, rankingInput) {
 export function planReminders({ elapsedReminders = [], ...rankingInput }) {
   const { profile, now } = rankingInput;
   const elapsedIds = new Set(elapsedReminders.map(getReminderId));
-  return REMINDER_SLOTS.filter((slot) => profile.reminders[getSlotToggleKey(slot)]).flatMap(
-    (slot) =>
-      assignClasses(slot, listOccurrences(slot, { profile, elapsedIds, now }), rankingInput),
+  return REMINDER_SLOTS.filter((slot) => isSlotEnabled(profile.reminders, slot)).flatMap((slot) =>
+    assignClasses(slot, listOccurrences(slot, { profile, elapsedIds, now }), rankingInput),
   );
 }

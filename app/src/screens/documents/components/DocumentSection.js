@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { IconTile } from '../../../components/IconTile';
+import { createStylesHook } from '../../../theme/createStylesHook';
+import { Paragraphs } from './Paragraphs';
+
+export function DocumentSection({ icon, heading, paragraphs }) {
+  const styles = useStyles();
+
+  return (
+    <Card>
+      <View style={styles.headingRow}>
+        {icon && <IconTile icon={icon} />}
+        <AppText variant="title" accessibilityRole="header" style={styles.heading}>
+          {heading}
+        </AppText>
+      </View>
+      <Paragraphs paragraphs={paragraphs} />
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook(({ spacing }) => ({
+  headingRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  heading: { flex: 1 },
+}));
