@@ -3,18 +3,19 @@ import { deleteSharedFiles, shareFile } from '@leeway/app/src/adapters/shareFile
 import { TimePicker } from '@leeway/app/src/adapters/TimePicker';
 import { App } from '@leeway/app/src/App';
 import { registerRootComponent } from 'expo';
-import { Fragment } from 'react';
+import { useState } from 'react';
 import { Platform } from 'react-native';
 
+import { PhoneLayout } from './controlPanel/PhoneLayout';
+import { PreviewLayout } from './controlPanel/PreviewLayout';
 import { createFakeBilling } from './fakeBilling';
 import { createFakeHealth } from './fakeHealth';
 import { createFakePush } from './fakePush';
 import { getApiUrl } from './getApiUrl';
-import { PhoneFrame } from './preview/PhoneFrame';
 import { previewServices } from './preview/previewServices';
 
 const isPreview = Platform.OS === 'web';
-const Frame = isPreview ? PhoneFrame : Fragment;
+const Layout = isPreview ? PreviewLayout : PhoneLayout;
 const phoneServices = { tokenStore: createTokenStore(), shareFile, deleteSharedFiles, TimePicker };
 
 const services = {
@@ -27,10 +28,12 @@ const services = {
 };
 
 function DevApp() {
+  const [launchCount, setLaunchCount] = useState(1);
+
   return (
-    <Frame>
-      <App services={services} />
-    </Frame>
+    <Layout services={services} onRelaunch={() => setLaunchCount(launchCount + 1)}>
+      <App key={launchCount} services={services} />
+    </Layout>
   );
 }
 
