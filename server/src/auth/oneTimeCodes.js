@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { runInTransaction } from '../database/transaction.js';
 import { ApiError } from '../http/errors.js';
+import { getClientNetwork } from './clientNetwork.js';
 import { buildCodeMessage } from './codeMessages.js';
 import { computeKeyedHash, hashEmail } from './keyedHash.js';
 import { deleteCode, recordCodeAttempt, replaceCode } from './queries.js';
@@ -27,8 +28,9 @@ export function createOneTimeCodes({ database, mailer, clock, signingSecret }) {
   }
 
   async function sendCode({ email, purpose, ipAddress }) {
-    await rateLimits.codesPerEmailAndIp.consumePoint([email, ipAddress]);
-    await rateLimits.codesPerIp.consumePoint(ipAddress);
+    const network = getClientNetwork(ipAddress);
+    await rateLimits.codesPerIp.consumePoint(network);
+    await rateLimits.codesPerEmailAndIp.consumePoint([email, network]);
 
     const code = generateCode();
     try {
@@ -37,8 +39,8 @@ export function createOneTimeCodes({ database, mailer, clock, signingSecret }) {
     } catch (error) {
       // Retries during an SMTP outage must not lock the member out once it is over.
       if (error.code === 'mail_unavailable') {
-        await rateLimits.codesPerEmailAndIp.refundPoint([email, ipAddress]);
-        await rateLimits.codesPerIp.refundPoint(ipAddress);
+        await rateLimits.codesPerEmailAndIp.refundPoint([email, network]);
+        await rateLimits.codesPerIp.refundPoint(network);
       }
       throw error;
     }

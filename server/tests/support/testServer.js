@@ -21,6 +21,10 @@ export function createUniqueIpAddress() {
   return `198.18.${Math.floor(ipAddressCount / 256)}.${ipAddressCount % 256}`;
 }
 
+export function createWrongCode(correctCode) {
+  return correctCode === '000000' ? '111111' : '000000';
+}
+
 /** Returns the sign-in calls for the server at url, which sends its mail to inbox. */
 export function createTestClient(url, inbox) {
   const api = supertest(url);
@@ -38,6 +42,14 @@ export function createTestClient(url, inbox) {
     return inbox.findLatestMessage(email).code;
   }
 
+  /** Submits attemptCount codes that differ from the one last sent to email. */
+  async function submitWrongCodes(email, attemptCount) {
+    const code = createWrongCode(inbox.findLatestMessage(email).code);
+    for (let attempt = 0; attempt < attemptCount; attempt += 1) {
+      await postVerification({ email, code }).expect(400);
+    }
+  }
+
   /** Returns { email, token, authSubject, api }. This api sends the member's bearer token. */
   async function signIn(email = createUniqueEmail()) {
     const code = await requestSignInCode(email);
@@ -45,7 +57,7 @@ export function createTestClient(url, inbox) {
     return { email, ...body, api: supertest.agent(url).auth(body.token, { type: 'bearer' }) };
   }
 
-  return { api, postCodeRequest, postVerification, requestSignInCode, signIn };
+  return { api, postCodeRequest, postVerification, requestSignInCode, submitWrongCodes, signIn };
 }
 
 /**
