@@ -4,6 +4,7 @@ import { persistStore } from 'redux-persist';
 import { createAuthTokenCache } from '../services/authTokenCache';
 import { createHttpClient } from '../services/httpClient';
 import { authTokenRejected } from './account/slice';
+import { startDataExportEffects } from './dataExport/effects';
 import { startDeviceEffects } from './device/effects';
 import { startEntitlementEffects } from './entitlement/effects';
 import { startHealthEffects } from './health/effects';
@@ -21,6 +22,7 @@ const EFFECT_STARTERS = [
   startEntitlementEffects,
   startHealthEffects,
   startRemindersEffects,
+  startDataExportEffects,
 ];
 
 function rehydrateStore(store) {
