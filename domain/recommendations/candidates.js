@@ -3,7 +3,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { isClassPlayable } from '../access/access.js';
 import { getMoodChangeByTechnique } from '../sessions/moodChange.js';
 import { getLocalDate } from '../time/localTime.js';
-import { getMemberNeeds, getReasons, sumPoints } from './relevance.js';
+import { getMemberNeeds, getPoints, hasChosenConcern } from './relevance.js';
 
 const REPETITION_WINDOW_MS = 7 * millisecondsInDay;
 
@@ -38,17 +38,14 @@ export function buildCandidates({ classes, profile, checkIns, sessions, hasEntit
 
   return classes
     .filter((videoClass) => !videoClass.isWithdrawn)
-    .map((videoClass, catalogIndex) => {
-      const reasons = getReasons(videoClass, needs);
-      return {
-        videoClass,
-        reasons,
-        matchesConcern: reasons.some(({ type }) => type === 'concern'),
-        isRepetition: recentVideoPaths.has(videoClass.videoPath),
-        points: sumPoints(reasons),
-        isPlayable: isClassPlayable(videoClass, hasEntitlement),
-        moodChange: moodChangeByTechnique[videoClass.technique] ?? 0,
-        dailyOrder: getDailyOrder(catalogIndex, dayNumber),
-      };
-    });
+    .map((videoClass, catalogIndex) => ({
+      videoClass,
+      needs,
+      matchesConcern: hasChosenConcern(videoClass, needs),
+      isRepetition: recentVideoPaths.has(videoClass.videoPath),
+      points: getPoints(videoClass, needs),
+      isPlayable: isClassPlayable(videoClass, hasEntitlement),
+      moodChange: moodChangeByTechnique[videoClass.technique] ?? 0,
+      dailyOrder: getDailyOrder(catalogIndex, dayNumber),
+    }));
 }

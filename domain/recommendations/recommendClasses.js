@@ -1,5 +1,5 @@
 import { buildCandidates } from './candidates.js';
-import { isSleepClass } from './relevance.js';
+import { getReasons, isSleepClass } from './relevance.js';
 import { selectBestCandidates } from './selectBestCandidates.js';
 
 const RECOMMENDATION_COUNT = 3;
@@ -23,7 +23,7 @@ export function recommendClasses(input) {
   return selected
     .filter(({ videoClass }, index) => videoPaths.indexOf(videoClass.videoPath) === index)
     .slice(0, RECOMMENDATION_COUNT)
-    .map(({ videoClass, reasons }) => ({ videoClass, reasons }));
+    .map(({ videoClass, needs }) => ({ videoClass, reasons: getReasons(videoClass, needs) }));
 }
 
 /** Returns up to `count` playable classes in rank order, no two with the same video. */
