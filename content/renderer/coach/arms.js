@@ -1,24 +1,15 @@
-import { darkenColor } from '../drawing/color.js';
+import { addOpacity, darkenColor } from '../drawing/color.js';
 import { interpolate, interpolatePoint } from '../drawing/interpolation.js';
 import { drawBothSides, drawTransformed, fillCapsule, fillRectangle } from '../drawing/shapes.js';
+import { getArmJoints } from './armKinematics.js';
+import { drawCup } from './cup.js';
 import { getSkinShade } from './face.js';
 import { drawHand, getHandScaleX, getSegmentEnd } from './hand.js';
-import { drawAttentionGlow } from './highlights.js';
+import { drawAttentionGlow, drawLimbGlow } from './highlights.js';
 import { SHOULDER_RADIUS, getShoulderJoint } from './torso.js';
 
-export const UPPER_ARM_LENGTH = 142;
-export const FOREARM_LENGTH = 132;
-export const HAND_SCALE = 1.12;
 const ELBOW_RADIUS = 25;
-const WRIST_RADIUS = 14.5;
-
-/** Returns the joints of arm as a right arm. The left arm is drawn reflected. */
-export function getArmJoints(shoulder, arm) {
-  const forearmAngle = arm.shoulderAngle + arm.elbowAngle;
-  const elbow = getSegmentEnd(shoulder, arm.shoulderAngle, UPPER_ARM_LENGTH * arm.upperArmScale);
-  const wrist = getSegmentEnd(elbow, forearmAngle, FOREARM_LENGTH * arm.forearmScale);
-  return { shoulder, elbow, wrist, forearmAngle, handAngle: forearmAngle + arm.wristAngle };
-}
+const WRIST_RADIUS = 14;
 
 function drawUpperArm(context, { topColor }, { shoulder, elbow }) {
   // The outline starts below the shoulder, so that the sleeve joins the torso without a seam.
@@ -34,23 +25,27 @@ function drawUpperArm(context, { topColor }, { shoulder, elbow }) {
   fillCapsule(context, shoulder, elbow, SHOULDER_RADIUS, ELBOW_RADIUS, topColor);
 }
 
-function drawForearm(
-  context,
-  { skinColor, topColor, sleeveRatio },
-  { elbow, wrist, forearmAngle },
-) {
+function drawForearm(context, { skinColor, topColor, sleeveRatio }, joints, wristRadius) {
+  const { elbow, wrist, forearmAngle } = joints;
   const cuff = interpolatePoint(elbow, wrist, sleeveRatio);
-  const cuffRadius = interpolate(ELBOW_RADIUS, WRIST_RADIUS + 4, sleeveRatio);
-  fillCapsule(context, elbow, wrist, 23, WRIST_RADIUS + 1.3, getSkinShade(skinColor, 0.24));
-  fillCapsule(context, elbow, wrist, 22, WRIST_RADIUS, skinColor);
-  fillCapsule(context, elbow, cuff, ELBOW_RADIUS - 1, cuffRadius + 2, darkenColor(topColor, 0.17));
+  const cuffRadius = interpolate(ELBOW_RADIUS, wristRadius + 4, sleeveRatio);
+  fillCapsule(context, elbow, wrist, 23, wristRadius + 1.3, getSkinShade(skinColor, 0.24));
+  fillCapsule(context, elbow, wrist, 22, wristRadius, skinColor);
+  fillCapsule(
+    context,
+    elbow,
+    cuff,
+    ELBOW_RADIUS - 1,
+    cuffRadius + 2,
+    addOpacity(darkenColor(topColor, 0.3), 0.6),
+  );
   fillCapsule(context, elbow, cuff, ELBOW_RADIUS, cuffRadius, topColor);
   drawTransformed(context, { ...cuff, rotation: -forearmAngle }, () => {
     const band = {
       x: -cuffRadius - 1,
-      y: 6,
+      y: 4,
       width: 2 * cuffRadius + 2,
-      height: cuffRadius - 3,
+      height: cuffRadius - 1,
       radius: 7,
     };
     fillRectangle(context, band, darkenColor(topColor, 0.13));
@@ -65,18 +60,23 @@ export function drawArms(context, appearance, pose) {
   drawBothSides(context, (side) =>
     drawUpperArm(context, appearance, getArmJoints(shoulder, getArm(side))),
   );
+  drawCup(context, {
+    y: getArmJoints(shoulder, pose.rightArm).wrist.y - 52,
+    opacity: pose.cupOpacity ** 3,
+  });
   drawBothSides(context, (side) => {
     const arm = getArm(side);
     const joints = getArmJoints(shoulder, arm);
-    const palmCenter = getSegmentEnd(joints.wrist, joints.handAngle, 36);
-    drawAttentionGlow(context, { ...palmCenter, radius: 72 }, pose.handGlow);
-    drawForearm(context, appearance, joints);
+    const palmCenter = getSegmentEnd(joints.wrist, joints.handAngle, 38 * arm.handScale);
+    drawAttentionGlow(context, { ...palmCenter, radius: 62 * arm.handScale }, arm.handGlow);
+    drawForearm(context, appearance, joints, WRIST_RADIUS * arm.handScale);
     const transform = {
       ...joints.wrist,
       rotation: -joints.handAngle,
-      scale: HAND_SCALE,
+      scale: arm.handScale,
       scaleX: getHandScaleX(arm),
     };
     drawTransformed(context, transform, () => drawHand(context, appearance, arm));
+    drawLimbGlow(context, { start: shoulder, end: palmCenter, radius: 80 }, arm.armGlow);
   });
 }

@@ -2,30 +2,49 @@ import { drawTransformed } from '../drawing/shapes.js';
 import { drawArms } from './arms.js';
 import { drawBackHair, drawHead, drawInHeadSpace } from './head.js';
 import { drawAttentionGlow, drawSoundWaves } from './highlights.js';
-import { drawCrossedLegs, drawStandingLegs } from './legs.js';
+import { drawCrossedLegs, drawSeatedLegs } from './legs.js';
 import { HIP_Y, drawTorso } from './torso.js';
 
-/** Draws the coach from the hips up, with the origin at the base of the neck. */
-export function drawUpperBody(context, appearance, pose) {
-  const hips = { x: pose.hipShift, y: HIP_Y + pose.bounce, rotation: pose.lean };
-  drawTransformed(context, hips, () => {
-    context.translate(0, -HIP_Y);
+function drawLeaning(context, pose, draw) {
+  drawTransformed(context, { y: HIP_Y, rotation: pose.lean }, () =>
+    drawTransformed(context, { y: -HIP_Y }, draw),
+  );
+}
+
+export function drawHeadAndTorso(context, appearance, pose) {
+  drawLeaning(context, pose, () => {
     drawInHeadSpace(context, pose, () => {
       drawAttentionGlow(context, { x: 0, y: -14, radius: 146 }, pose.headGlow);
       drawSoundWaves(context, pose.soundWaves);
     });
     drawBackHair(context, appearance, pose);
     drawTorso(context, appearance, pose);
-    drawAttentionGlow(context, { x: 0, y: 108, radius: 66 }, pose.chestGlow);
-    drawAttentionGlow(context, { x: 0, y: 220, radius: 74 }, pose.bellyGlow);
     drawHead(context, appearance, pose);
+  });
+}
+
+/** Draws what lies in front of raised knees or a duvet. */
+export function drawArmsAndGlows(context, appearance, pose) {
+  drawLeaning(context, pose, () => {
+    drawAttentionGlow(context, { x: 0, y: 112, radius: 58 }, pose.chestGlow);
+    drawAttentionGlow(context, { x: 0, y: 225, radius: 68 }, pose.bellyGlow);
     drawArms(context, appearance, pose);
   });
 }
 
-/** Draws the whole coach. stance is 'seated' or 'standing'. */
-export function drawCoach(context, { appearance, stance }, pose) {
-  const drawLegs = stance === 'seated' ? drawCrossedLegs : drawStandingLegs;
-  drawLegs(context, appearance, pose);
+/** Draws the coach from the hips up, with the origin at the base of the neck. */
+export function drawUpperBody(context, appearance, pose) {
+  drawHeadAndTorso(context, appearance, pose);
+  drawArmsAndGlows(context, appearance, pose);
+}
+
+export function drawCrossLeggedCoach(context, appearance, pose) {
+  drawCrossedLegs(context, appearance);
   drawUpperBody(context, appearance, pose);
+}
+
+export function drawSeatedCoach(context, appearance, pose) {
+  drawHeadAndTorso(context, appearance, pose);
+  drawSeatedLegs(context, appearance, pose);
+  drawArmsAndGlows(context, appearance, pose);
 }

@@ -18,7 +18,7 @@ const PIVOT_TO_FACE_CENTER = 72;
 
 /** Calls draw with the origin at the centre of the face, tilted about the top of the neck. */
 export function drawInHeadSpace(context, pose, draw) {
-  const pivotY = PIVOT_Y - pose.breath * 7 - pose.chinLift * 3;
+  const pivotY = PIVOT_Y - pose.breath * 7 - pose.chinLift * 3 + pose.shoulderLift * 7;
   drawTransformed(context, { x: pose.headTilt * 0.3, y: pivotY, rotation: pose.headTilt }, () =>
     drawTransformed(context, { x: pose.headTurn * 5, y: -PIVOT_TO_FACE_CENTER }, draw),
   );

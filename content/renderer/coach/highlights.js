@@ -1,4 +1,5 @@
 import { addOpacity } from '../drawing/color.js';
+import { interpolatePoint } from '../drawing/interpolation.js';
 import { drawBothSides, drawTransformed, fillGlow, strokeArc } from '../drawing/shapes.js';
 
 const GLOW_COLOR = '#FFC95E';
@@ -23,6 +24,15 @@ export function drawSoundWaves(context, intensity) {
         endAngle: 22,
       };
       strokeArc(context, arc, addOpacity('#FFFFFF', intensity * (1 - index * 0.25)), 5);
+    }
+  });
+}
+
+export function drawLimbGlow(context, { start, end, radius }, intensity) {
+  drawTransformed(context, { opacity: intensity }, () => {
+    context.globalCompositeOperation = 'screen';
+    for (let ratio = 0; ratio <= 1; ratio += 0.125) {
+      fillGlow(context, { ...interpolatePoint(start, end, ratio), radius }, GLOW_COLOR, 0.55);
     }
   });
 }

@@ -8,52 +8,41 @@ import {
   strokePath,
 } from '../drawing/shapes.js';
 import { getSkinShade } from './face.js';
+import { drawAttentionGlow } from './highlights.js';
 import { HIP_Y } from './torso.js';
 
-/** The y coordinate of the ground in body coordinates, by stance. */
-export const GROUND_Y = { seated: 412, standing: 716 };
-
-const SHOE_PATH = 'M-22-6H20C26 8 46 16 46 32Q46 38 38 38H-20Q-28 38-27 28Z';
+const SHOE_PATH = 'M-22-6H20C26 8 42 16 42 32Q42 38 36 38H-22Q-30 38-29 28Z';
 const BARE_FOOT_PATH = 'M0-16C-20-18-34-22-58-14C-76-8-76 8-58 12C-36 18-16 20 2 16Z';
 
 export function drawCrossedLegs(context, { trouserColor, skinColor }) {
-  const knee = { x: 172, y: 358 };
-  const ankle = { x: -10, y: 392 };
-  fillEllipse(context, 0, 340, 112, 60, darkenColor(trouserColor, 0.28));
+  const knee = { x: 168, y: 362 };
+  const ankle = { x: -10, y: 396 };
+  fillEllipse(context, 0, 344, 112, 60, darkenColor(trouserColor, 0.28));
   drawBothSides(context, () =>
-    fillCapsule(context, { x: 48, y: HIP_Y + 14 }, knee, 48, 43, darkenColor(trouserColor, 0.12)),
+    fillCapsule(context, { x: 46, y: HIP_Y + 18 }, knee, 48, 43, darkenColor(trouserColor, 0.12)),
   );
-  drawBothSides(context, (side) => {
-    const isFront = side > 0;
-    if (isFront) {
-      drawTransformed(context, { x: ankle.x - 18, y: ankle.y + 2 }, () =>
-        fillPath(context, BARE_FOOT_PATH, getSkinShade(skinColor, 0.04)),
-      );
-    }
-    fillCapsule(context, knee, ankle, 43, 25, darkenColor(trouserColor, isFront ? 0 : 0.06));
-  });
+  drawTransformed(context, { scaleX: -1 }, () =>
+    fillCapsule(context, knee, ankle, 43, 25, darkenColor(trouserColor, 0.06)),
+  );
+  drawTransformed(context, { x: ankle.x - 16, y: ankle.y + 4 }, () =>
+    fillPath(context, BARE_FOOT_PATH, getSkinShade(skinColor, 0.04)),
+  );
+  fillCapsule(context, knee, ankle, 43, 25, trouserColor);
 }
 
-export function drawStandingLegs(context, { trouserColor, shoulderX }, pose) {
+export function drawSeatedLegs(context, { trouserColor, shoulderX }, pose) {
+  const thighColor = darkenColor(trouserColor, 0.16);
+  fillEllipse(context, 0, HIP_Y + 24, 80, 44, darkenColor(trouserColor, 0.3));
   drawBothSides(context, (side) => {
     const lift = side < 0 ? pose.leftKneeLift : pose.rightKneeLift;
-    const hipShift = side * pose.hipShift;
-    const hip = { x: shoulderX - 44 + hipShift, y: HIP_Y + 8 + pose.bounce };
-    const knee = { x: 52 + hipShift / 2, y: 500 - lift * 120 + pose.bounce / 2 };
-    const ankle = { x: 56, y: 672 - lift * 112 };
-    drawTransformed(context, { x: ankle.x, y: ankle.y + 10 }, () => {
+    const knee = { x: 68 - lift * 8, y: 378 - lift * 76 };
+    const ankle = { x: 62 - lift * 6, y: 534 - lift * 80 };
+    drawAttentionGlow(context, { x: ankle.x + 5, y: ankle.y + 38, radius: 56 }, pose.footGlow);
+    drawTransformed(context, { x: ankle.x, y: ankle.y + 20 }, () => {
       fillPath(context, SHOE_PATH, '#FFF8EE');
-      strokePath(context, 'M-23 37H42', '#D8CCC4', 5);
+      strokePath(context, 'M-25 37H38', '#D8CCC4', 5);
     });
-    fillCapsule(context, { x: hipShift, y: hip.y + 10 }, hip, 44, 44, trouserColor);
-    fillCapsule(context, hip, knee, 47, 35, trouserColor);
-    fillCapsule(
-      context,
-      knee,
-      { x: ankle.x, y: ankle.y - 10 },
-      35 + lift * 5,
-      25,
-      lightenColor(trouserColor, lift * 0.14),
-    );
+    fillCapsule(context, { x: shoulderX - 40, y: HIP_Y + 24 }, knee, 47, 42, thighColor);
+    fillCapsule(context, knee, ankle, 42 + lift * 3, 26, lightenColor(trouserColor, lift * 0.14));
   });
 }

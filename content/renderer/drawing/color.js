@@ -29,3 +29,17 @@ export function lightenColor(color, ratio) {
 export function addOpacity(color, opacity) {
   return `${color}${formatChannel(clamp(opacity) * 255)}`;
 }
+
+function getLuminance(color) {
+  const [red, green, blue] = parseChannels(color).map((channel) => {
+    const value = channel / 255;
+    return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
+  });
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+/** Returns the WCAG contrast ratio, from 1 to 21. */
+export function getContrastRatio(firstColor, secondColor) {
+  const luminances = [getLuminance(firstColor), getLuminance(secondColor)];
+  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+}

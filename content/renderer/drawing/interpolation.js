@@ -23,3 +23,12 @@ export function getSineWave(timeSec, periodSec) {
 export function toRadians(degrees) {
   return (degrees * Math.PI) / 180;
 }
+
+export function toDegrees(radians) {
+  return (radians * 180) / Math.PI;
+}
+
+/** Returns the equivalent angle from -180 to 180 degrees. */
+export function wrapAngle(degrees) {
+  return degrees - 360 * Math.round(degrees / 360);
+}

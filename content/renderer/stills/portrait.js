@@ -11,7 +11,7 @@ import {
 
 const SIZE = 600;
 const PORTRAIT_POSE = {
-  ...NEUTRAL_POSES.standing,
+  ...NEUTRAL_POSES.crossLegged,
   smile: 1,
   mouthOpenness: 0.75,
   browLift: 0.4,

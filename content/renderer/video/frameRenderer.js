@@ -1,0 +1,23 @@
+import { createCanvas } from '@napi-rs/canvas';
+import { getPose } from '../animation/poses.js';
+import { getPlayhead } from '../animation/timeline.js';
+import { getTextColor } from '../scenes/background.js';
+import { FRAME } from '../scenes/layout.js';
+import { drawCues } from '../scenes/text.js';
+
+/** Returns renderFrame(timeSec), which redraws and returns the same canvas on every call. */
+export function createFrameRenderer(shot) {
+  const { exercise, scene, timeline, palette, coach } = shot;
+  const canvas = createCanvas(FRAME.width, FRAME.height);
+  const context = canvas.getContext('2d');
+  scene.drawBackground(context, shot);
+  const background = context.getImageData(0, 0, FRAME.width, FRAME.height);
+
+  return function renderFrame(timeSec) {
+    const playhead = getPlayhead(timeline, timeSec);
+    context.putImageData(background, 0, 0);
+    scene.drawForeground(context, shot, { playhead, pose: getPose(coach, playhead) });
+    drawCues(context, { name: exercise.name, color: getTextColor(palette) }, playhead);
+    return canvas;
+  };
+}
