@@ -99,7 +99,7 @@ describe('signed out and offline', () => {
       await pressButton(label);
     }
 
-    expect(screen.getByLabelText('Grounding steps: 5')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Senses: 5')).toBeOnTheScreen();
   });
 
   test('the crisis line of the region is shown', async () => {

@@ -170,6 +170,17 @@ describe('the post-class prompt', () => {
     expect((await fetchSyncedData(member)).sessions).toMatchObject([{ moodAfter: 5 }]);
   });
 
+  test('plays the class again within the same Session', async () => {
+    const member = await launchPrompt();
+
+    await pressButton('Play again');
+    const player = await playClassFor(5);
+    await leavePlayer();
+
+    expect(player.properties.currentTime).toBe(5);
+    expect((await fetchSyncedData(member)).sessions).toMatchObject([{ watchedSec: 30 }]);
+  });
+
   test.each([/^Mood 1/, /^Stress 5/])('offers Calm now after %s', async (answer) => {
     await launchPrompt();
 

@@ -102,6 +102,11 @@ export function createPlayback({ getSource, shouldRetrySilently }) {
       setState({ isPaused: true });
       video?.pause();
     },
+    replay() {
+      setProgress(recordSeek(progress, 0));
+      setState({ status: 'loading', isPaused: false });
+      load();
+    },
     seek(positionSec) {
       setProgress(recordSeek(progress, positionSec));
       video?.seek(positionSec);

@@ -1,8 +1,5 @@
-import { BREATH_COUNT, BREATHING_DURATION_SEC } from '@leeway/domain';
 import { StatusBar } from 'expo-status-bar';
-import Eye from 'lucide-react-native/icons/eye';
 import Footprints from 'lucide-react-native/icons/footprints';
-import Timer from 'lucide-react-native/icons/timer';
 import Wind from 'lucide-react-native/icons/wind';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
@@ -17,37 +14,32 @@ import { createStylesHook } from '../../theme/createStylesHook';
 import { BreathingExercise } from './components/BreathingExercise';
 import { ExerciseCompletion } from './components/ExerciseCompletion';
 import { GroundingExercise } from './components/GroundingExercise';
-import { GROUNDING_STEPS } from './groundingSteps';
+import { WaveBackdrop } from './components/WaveBackdrop';
 
 const BREATHING = {
   Component: BreathingExercise,
   icon: Wind,
   switchLabel: 'Try breathing instead',
-  metrics: [
-    { value: BREATH_COUNT, label: 'Slow breaths', icon: Wind },
-    { value: BREATHING_DURATION_SEC, label: 'Seconds', icon: Timer, tone: 'success' },
-  ],
 };
 
 const GROUNDING = {
   Component: GroundingExercise,
   icon: Footprints,
   switchLabel: 'Try grounding instead',
-  metrics: [{ value: GROUNDING_STEPS.length, label: 'Grounding steps', icon: Eye }],
 };
 
 export function BreathingGuideScreen({ navigation }) {
   const styles = useStyles();
   const [exercise, setExercise] = useState(BREATHING);
-  const [isCompleted, setIsCompleted] = useState(false);
+  const [completionMetrics, setCompletionMetrics] = useState(null);
   const otherExercise = exercise === BREATHING ? GROUNDING : BREATHING;
 
-  if (isCompleted) {
+  if (completionMetrics) {
     return (
       <ExerciseCompletion
         icon={exercise.icon}
-        metrics={exercise.metrics}
-        onRepeat={() => setIsCompleted(false)}
+        metrics={completionMetrics}
+        onRepeat={() => setCompletionMetrics(null)}
         onClose={() => navigation.goBack()}
       />
     );
@@ -56,6 +48,7 @@ export function BreathingGuideScreen({ navigation }) {
   return (
     <SafeAreaView style={styles.screen}>
       <StatusBar style="light" />
+      <WaveBackdrop />
       <View style={styles.header}>
         <IconButton
           icon={X}
@@ -74,7 +67,7 @@ export function BreathingGuideScreen({ navigation }) {
         </AppText>
       </View>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <exercise.Component onComplete={() => setIsCompleted(true)} />
+        <exercise.Component onComplete={setCompletionMetrics} />
         <Button
           icon={otherExercise.icon}
           label={otherExercise.switchLabel}

@@ -45,6 +45,7 @@ export function usePostClassPrompt({ recorder, hasEnded, pauseAndSave }) {
     setAnswers,
     submitAnswers: () => leavePlayer(answers),
     skipAnswers: () => leavePlayer(NO_ANSWERS),
+    cancelClosing: () => setIsClosing(false),
     openBreathingGuide() {
       leavePlayer(answers);
       navigation.navigate('BreathingGuide');

@@ -1,19 +1,16 @@
 import { EXHALE_DURATION_SEC, INHALE_DURATION_SEC } from '@leeway/domain';
 import { useEffect, useState } from 'react';
-import { Animated, Easing, useWindowDimensions, View } from 'react-native';
+import { Animated, Easing, View } from 'react-native';
 
 import { createStylesHook } from '../../../theme/createStylesHook';
 import { useReducedMotion } from '../../../theme/useReducedMotion';
 
 const DIAMETER = 140;
-const EXPANDED_SCALE = 1.5;
-/** The halos need a window at least this tall to stay clear of the text. */
-const MIN_HALO_WINDOW_HEIGHT = 700;
-
-const CIRCLE_LAYER = { scales: [1, EXPANDED_SCALE], opacity: 1 };
-const HALO_LAYERS = [
-  { scales: [1.36, 2.2], opacity: 0.25 },
-  { scales: [1.18, 1.85], opacity: 0.4 },
+const CIRCLE_LAYER = { scales: [1, 1.5], opacity: 1 };
+const LAYERS = [
+  { scales: [1.3, 2], opacity: 0.25 },
+  { scales: [1.15, 1.75], opacity: 0.4 },
+  CIRCLE_LAYER,
 ];
 
 const TRANSITION_BY_PHASE = {
@@ -26,7 +23,6 @@ const TRANSITION_BY_PHASE = {
 export function BreathingCircle({ phase, children }) {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
-  const hasHalos = useWindowDimensions().height >= MIN_HALO_WINDOW_HEIGHT;
   const [expansion] = useState(() => new Animated.Value(0));
 
   useEffect(() => {
@@ -46,12 +42,9 @@ export function BreathingCircle({ phase, children }) {
       : { opacity, transform: [{ scale: interpolate(scales) }] };
   }
 
-  const layers = hasHalos ? [...HALO_LAYERS, CIRCLE_LAYER] : [CIRCLE_LAYER];
-  const frameSize = DIAMETER * layers[0].scales[1];
-
   return (
-    <View style={[styles.frame, { height: frameSize }]}>
-      {layers.map((layer) => (
+    <View style={styles.frame}>
+      {LAYERS.map((layer) => (
         <Animated.View
           key={layer.opacity}
           testID="breathing-circle-layer"
@@ -64,7 +57,14 @@ export function BreathingCircle({ phase, children }) {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  frame: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  frame: {
+    flexGrow: 1,
+    minHeight: 226,
+    maxHeight: 320,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   layer: {
     position: 'absolute',
     width: DIAMETER,
@@ -75,6 +75,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   outline: {
     borderWidth: 2,
     borderColor: colors.onPrimary,
-    backgroundColor: colors.playerBackground,
+    backgroundColor: colors.primaryGradient[1],
   },
 }));

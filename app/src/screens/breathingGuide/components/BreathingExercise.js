@@ -1,6 +1,8 @@
-import { BREATH_COUNT } from '@leeway/domain';
+import { BREATH_COUNT, BREATHING_DURATION_SEC } from '@leeway/domain';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
+import Timer from 'lucide-react-native/icons/timer';
+import Wind from 'lucide-react-native/icons/wind';
 import { useEffect } from 'react';
 
 import { AppText } from '../../../components/AppText';
@@ -12,21 +14,32 @@ import { useBreathingTimer } from '../useBreathingTimer';
 import { BreathingCircle } from './BreathingCircle';
 import { ExerciseLayout } from './ExerciseLayout';
 
-const TEXT_BY_PHASE = {
-  inhale: { cue: 'Breathe in', hint: 'Gently, through your nose' },
-  exhale: { cue: 'Breathe out', hint: 'Slowly, and let your shoulders drop' },
-  paused: { cue: 'Paused', hint: 'Take all the time you need' },
-};
+const CUE_BY_PHASE = { inhale: 'Breathe in', exhale: 'Breathe out', paused: 'Paused' };
+
+/** One hint for each breath. */
+const HINTS = [
+  'In through your nose, then slowly out',
+  'Ordinary breaths. Stop if you feel dizzy',
+  'Breathe in with the light taps',
+  'Eyes open or closed, as you prefer',
+  'Let your shoulders drop',
+  'One more, nice and slow',
+];
+
+const METRICS = [
+  { value: BREATH_COUNT, label: 'Slow breaths', icon: Wind },
+  { value: BREATHING_DURATION_SEC, label: 'Seconds', icon: Timer, tone: 'success' },
+];
 
 export function BreathingExercise({ onComplete }) {
   const { step, isPaused, pause, resume } = useBreathingTimer();
   const hasEnded = step === null;
   const phase = isPaused ? 'paused' : step?.phase;
 
-  useAnnouncement(TEXT_BY_PHASE[phase]?.cue);
+  useAnnouncement(CUE_BY_PHASE[phase]);
   useBreathingHaptics({ phase, phaseRemainingSec: step?.phaseRemainingSec });
   useEffect(() => {
-    if (hasEnded) onComplete();
+    if (hasEnded) onComplete(METRICS);
   }, [hasEnded, onComplete]);
 
   if (hasEnded) return null;
@@ -50,7 +63,7 @@ export function BreathingExercise({ onComplete }) {
       {!isPaused && <KeepAwake />}
       <BreathingCircle phase={phase}>
         <AppText variant="title" color="onPrimary" maxFontSizeMultiplier={1.2}>
-          {TEXT_BY_PHASE[phase].cue}
+          {CUE_BY_PHASE[phase]}
         </AppText>
         {!isPaused && (
           <AppText aria-hidden variant="metric" color="onPrimary">
@@ -59,7 +72,7 @@ export function BreathingExercise({ onComplete }) {
         )}
       </BreathingCircle>
       <AppText color="onPlayerMuted" align="center">
-        {TEXT_BY_PHASE[phase].hint}
+        {HINTS[step.breathNumber - 1]}
       </AppText>
     </ExerciseLayout>
   );

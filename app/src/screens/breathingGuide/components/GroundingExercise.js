@@ -1,3 +1,5 @@
+import Footprints from 'lucide-react-native/icons/footprints';
+import Timer from 'lucide-react-native/icons/timer';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -14,10 +16,19 @@ export function GroundingExercise({ onComplete }) {
   const { colors } = useTheme();
   const styles = useStyles();
   const [stepIndex, setStepIndex] = useState(0);
+  const [startedAtMs] = useState(Date.now);
   const { icon: Icon, cue, hint } = GROUNDING_STEPS[stepIndex];
   const isLastStep = stepIndex === GROUNDING_STEPS.length - 1;
 
   useAnnouncement(`${cue}. ${hint}`);
+
+  function completeExercise() {
+    const elapsedSec = Math.ceil((Date.now() - startedAtMs) / 1000);
+    onComplete([
+      { value: GROUNDING_STEPS.length, label: 'Senses', icon: Footprints },
+      { value: elapsedSec, label: 'Seconds', icon: Timer, tone: 'success' },
+    ]);
+  }
 
   return (
     <ExerciseLayout
@@ -27,7 +38,7 @@ export function GroundingExercise({ onComplete }) {
       control={
         <Button
           label={isLastStep ? 'Finish' : 'Next'}
-          onPress={isLastStep ? onComplete : () => setStepIndex(stepIndex + 1)}
+          onPress={isLastStep ? completeExercise : () => setStepIndex(stepIndex + 1)}
           variant="onPrimary"
           style={styles.nextButton}
         />
@@ -63,7 +74,7 @@ const useStyles = createStylesHook(({ colors, radius, spacing }) => ({
     borderWidth: 2,
     borderRadius: radius.pill,
     borderColor: colors.onPrimary,
-    backgroundColor: colors.playerBackground,
+    backgroundColor: colors.primaryGradient[1],
   },
   nextButton: { alignSelf: 'stretch', borderColor: colors.onPrimary },
 }));

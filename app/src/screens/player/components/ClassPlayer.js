@@ -35,9 +35,16 @@ export function ClassPlayer({ videoClass }) {
     playback.load();
   }
 
+  function replayClass() {
+    prompt.cancelClosing();
+    playback.replay();
+  }
+
   function renderPanel() {
     if (prompt.isVisible) {
-      return <PostClassPrompt prompt={prompt} hasCrisisLine={hasCrisisLine} />;
+      return (
+        <PostClassPrompt prompt={prompt} hasCrisisLine={hasCrisisLine} onReplay={replayClass} />
+      );
     }
     if (hasFailed) {
       return (

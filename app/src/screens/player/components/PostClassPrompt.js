@@ -1,9 +1,11 @@
 import { isDistressed } from '@leeway/domain';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { CalmNowOffer } from '../../../components/CalmNowOffer';
+import { IconButton } from '../../../components/IconButton';
 import { RatingScale } from '../../../components/RatingScale';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { createStylesHook } from '../../../theme/createStylesHook';
@@ -12,7 +14,7 @@ import { BottomSheet } from './BottomSheet';
 const QUESTION = 'How do you feel now?';
 
 /** prompt is the value of usePostClassPrompt. */
-export function PostClassPrompt({ prompt, hasCrisisLine }) {
+export function PostClassPrompt({ prompt, hasCrisisLine, onReplay }) {
   const styles = useStyles();
   const { answers, setAnswers, submitAnswers, skipAnswers, openBreathingGuide } = prompt;
   const hasOffer = isDistressed(answers);
@@ -25,21 +27,24 @@ export function PostClassPrompt({ prompt, hasCrisisLine }) {
     <BottomSheet
       hasCrisisLine={hasCrisisLine}
       actions={
-        <View style={styles.actions}>
-          <Button label="Skip" variant="secondary" onPress={skipAnswers} style={styles.action} />
+        <View style={styles.row}>
+          <Button label="Skip" variant="secondary" onPress={skipAnswers} style={styles.fill} />
           <Button
             label="Done"
             disabled={answers.mood === null}
             onPress={submitAnswers}
-            style={styles.action}
+            style={styles.fill}
           />
         </View>
       }
     >
       {hasOffer && <CalmNowOffer onPress={openBreathingGuide} />}
-      <AppText variant="title" accessibilityRole="header">
-        {QUESTION}
-      </AppText>
+      <View style={styles.row}>
+        <AppText variant="title" accessibilityRole="header" style={styles.fill}>
+          {QUESTION}
+        </AppText>
+        <IconButton icon={RotateCcw} label="Play again" variant="tinted" onPress={onReplay} />
+      </View>
       <RatingScale
         variant="mood"
         value={answers.mood}
@@ -56,6 +61,6 @@ export function PostClassPrompt({ prompt, hasCrisisLine }) {
 }
 
 const useStyles = createStylesHook(({ spacing }) => ({
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  action: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  fill: { flex: 1 },
 }));

@@ -17,7 +17,7 @@ export function VideoSurface({ playback, posterPath }) {
   const isLoading = usePlaybackState(playback, ({ status }) => status === 'loading');
 
   if (posterPath) {
-    return <Thumbnail url={getMediaUrl(apiUrl, posterPath)} style={StyleSheet.absoluteFill} />;
+    return <Thumbnail url={getMediaUrl(apiUrl, posterPath)} style={styles.poster} />;
   }
   return (
     <View style={[StyleSheet.absoluteFill, styles.surface]}>
@@ -47,6 +47,8 @@ export function VideoSurface({ playback, posterPath }) {
 }
 
 const useStyles = createStylesHook(({ colors, radius, spacing }) => ({
+  // The failure sheet covers the rest of the screen.
+  poster: { position: 'absolute', top: 0, width: '100%', height: '75%' },
   surface: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   // A 9:16 frame of full height covers a phone's screen. A portrait video fills the frame, and a
   // landscape one is letterboxed in it, where contentFit="cover" would crop three quarters of it.
