@@ -6,6 +6,7 @@ import {
   selectPublishedSeries,
   selectSeriesById,
 } from '../../store/catalog/selectors';
+import { selectThumbPathsBySeriesId } from '../series/selectors';
 
 const selectPaidClasses = createSelector([selectPublishedClasses], (classes) =>
   classes.filter(({ isFree }) => !isFree),
@@ -29,7 +30,7 @@ export function selectBlockedItem(state, destination) {
 
 function selectBlockedThumbPath(state, destination) {
   const blockedItem = selectBlockedItem(state, destination);
-  return blockedItem?.thumbPath ?? selectClassById(state, blockedItem?.classIds[0])?.thumbPath;
+  return blockedItem?.thumbPath ?? selectThumbPathsBySeriesId(state).get(blockedItem?.id);
 }
 
 /** Returns up to three different thumbnails of paid classes, the blocked item's first. */

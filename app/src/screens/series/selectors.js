@@ -1,6 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { selectClassesById, selectPublishedSeries } from '../../store/catalog/selectors';
+import {
+  selectAllSeries,
+  selectClassesById,
+  selectPublishedSeries,
+} from '../../store/catalog/selectors';
 import { selectAllSeriesProgress } from '../../store/seriesProgress/selectors';
 
 /** Returns the series' classes, ordered by day. */
@@ -20,6 +24,23 @@ export const selectMainConcern = createSelector([selectSeriesClasses], (classes)
     (concern) => dayCountsByConcern.get(concern) === maxDayCount,
   );
 });
+
+/** Series can share classes, so each takes its first thumbnail that no earlier series has taken. */
+export const selectThumbPathsBySeriesId = createSelector(
+  [selectAllSeries, selectClassesById],
+  (allSeries, classesById) => {
+    const thumbPathsBySeriesId = new Map();
+    for (const { id, classIds } of allSeries) {
+      const usedPaths = new Set(thumbPathsBySeriesId.values());
+      const thumbPaths = classIds.map((classId) => classesById[classId].thumbPath);
+      thumbPathsBySeriesId.set(
+        id,
+        thumbPaths.find((path) => !usedPaths.has(path)) ?? thumbPaths[0],
+      );
+    }
+    return thumbPathsBySeriesId;
+  },
+);
 
 /** Returns the non-empty sections of the Series tab, in SectionList's format. */
 export const selectSeriesSections = createSelector(

@@ -18,7 +18,7 @@ function listBenefits({ classCount, paidClassCount, coachCount, seriesCount }) {
     paidClassCount > 0 && {
       icon: CirclePlay,
       tone: 'primary',
-      text: `The full library of ${formatCount(classCount, 'class', 'classes')}`,
+      text: `All ${formatCount(classCount, 'class', 'classes')}`,
     },
     seriesCount > 0 && {
       icon: CalendarCheck,

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
@@ -13,9 +13,13 @@ import { PaywallHero } from './PaywallHero';
 import { PlanPicker } from './PlanPicker';
 import { RenewalTerms } from './RenewalTerms';
 
+// A shorter window drops the artwork and lists the plans first, so that both prices are in view.
+const MIN_FULL_LAYOUT_HEIGHT = 780;
+
 export function OffersView({ destination }) {
   const styles = useStyles();
   const isTextLarge = useLargeText();
+  const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
   const { plans, reloadPlans } = usePlans();
   const { runningAction, notice, buyPlan, restorePurchase } = useCheckout();
   const [selectedProductId, setSelectedProductId] = useState(null);
@@ -47,8 +51,8 @@ export function OffersView({ destination }) {
   // With large text, pinned actions would leave no room for the content.
   return (
     <PaywallFrame footer={!isTextLarge && actions}>
-      <PaywallHero destination={destination} />
-      <BenefitList />
+      <PaywallHero destination={destination} hasArtwork={!isCompact} />
+      {!isCompact && <BenefitList />}
       <PlanPicker
         plans={plans}
         selectedPlan={selectedPlan}
@@ -56,6 +60,7 @@ export function OffersView({ destination }) {
         onSelect={setSelectedProductId}
         onRetry={reloadPlans}
       />
+      {isCompact && <BenefitList />}
       {isTextLarge && actions}
       <RenewalTerms />
     </PaywallFrame>

@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { AppText } from '../../../components/AppText';
@@ -8,20 +8,16 @@ import { useServices } from '../../../services/ServicesContext';
 import { createStylesHook } from '../../../theme/createStylesHook';
 import { selectArtworkPaths, selectBlockedItem } from '../selectors';
 
-// In a shorter window, the artwork would push the plans out of view.
-const MIN_WINDOW_HEIGHT_FOR_ARTWORK = 740;
-
-export function PaywallHero({ destination }) {
+export function PaywallHero({ destination, hasArtwork }) {
   const styles = useStyles();
   const { apiUrl } = useServices();
-  const { height: windowHeight } = useWindowDimensions();
   const blockedItem = useSelector((state) => selectBlockedItem(state, destination));
   const artworkPaths = useSelector((state) => selectArtworkPaths(state, destination));
   const positionStyles = [styles.center, styles.left, styles.right];
 
   return (
     <View style={styles.hero}>
-      {windowHeight >= MIN_WINDOW_HEIGHT_FOR_ARTWORK && (
+      {hasArtwork && (
         <View style={styles.artworkGroup}>
           {artworkPaths.map((thumbPath, index) => (
             <Thumbnail

@@ -61,6 +61,13 @@ const useStyles = createStylesHook(({ colors, spacing }) => ({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  name: {
+    flexGrow: 1,
+    flexBasis: '45%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
   badge: { alignSelf: 'center', borderWidth: 1, borderColor: colors.success },
 }));

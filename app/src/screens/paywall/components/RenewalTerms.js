@@ -13,9 +13,8 @@ export function RenewalTerms() {
   return (
     <View>
       <AppText variant="caption" color="textSecondary" align="center">
-        Your store account is charged today, and the plan renews automatically until you cancel.
-        Cancel in the store at least 24 hours before it renews. The free classes and check-ins need
-        no subscription.
+        Charged to your store account today. Renews automatically unless you cancel in the store at
+        least 24 hours before. Free classes and check-ins need no subscription.
       </AppText>
       <View style={styles.links}>
         <TextLink label="Terms of use" onPress={() => openDocument('terms')} />

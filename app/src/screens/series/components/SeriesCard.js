@@ -7,6 +7,7 @@ import { Card } from '../../../components/Card';
 import { selectHasEntitlement } from '../../../store/entitlement/selectors';
 import { selectSeriesProgress } from '../../../store/seriesProgress/selectors';
 import { createStylesHook } from '../../../theme/createStylesHook';
+import { useLargeText } from '../../../theme/useLargeText';
 import { getSeriesAccessibilityLabel } from '../seriesLabels';
 import { useSeriesActions } from '../useSeriesActions';
 import { SeriesArtwork } from './SeriesArtwork';
@@ -15,6 +16,7 @@ import { SeriesProgressBar } from './SeriesProgressBar';
 
 export function SeriesCard({ series, style }) {
   const styles = useStyles();
+  const isTextLarge = useLargeText();
   const progress = useSelector((state) => selectSeriesProgress(state, series.id));
   const isLocked = !useSelector(selectHasEntitlement);
   const { openSeries } = useSeriesActions(series);
@@ -23,21 +25,22 @@ export function SeriesCard({ series, style }) {
     <Card
       accessibilityLabel={getSeriesAccessibilityLabel({ series, progress, isLocked })}
       onPress={openSeries}
-      style={[styles.card, style]}
+      style={[styles.card, !isTextLarge && styles.row, style]}
     >
-      <SeriesArtwork series={series} height={104}>
-        {isLocked && <Badge icon={Lock} label="Plus" isOnMedia style={styles.badge} />}
+      <SeriesArtwork series={series} style={styles.artwork}>
+        {isLocked && <Badge icon={Lock} isOnMedia />}
       </SeriesArtwork>
       <View style={styles.content}>
-        <SeriesHeading series={series} />
+        <SeriesHeading series={series} hasIcon={false} />
         <SeriesProgressBar series={series} progress={progress} />
       </View>
     </Card>
   );
 }
 
-const useStyles = createStylesHook(({ spacing }) => ({
-  card: { gap: 0, padding: 0 },
-  badge: { alignSelf: 'flex-end', margin: spacing.md },
-  content: { gap: spacing.md, padding: spacing.lg },
+const useStyles = createStylesHook(({ radius, spacing }) => ({
+  card: { padding: spacing.md, paddingRight: spacing.lg },
+  row: { flexDirection: 'row' },
+  artwork: { width: 96, minHeight: 96, padding: spacing.xs, borderRadius: radius.control },
+  content: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', gap: spacing.sm },
 }));

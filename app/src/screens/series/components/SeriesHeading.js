@@ -11,7 +11,7 @@ import { useLargeText } from '../../../theme/useLargeText';
 import { selectMainConcern } from '../selectors';
 
 /** The series' title, main concern and coach. children follow at the end of the row. */
-export function SeriesHeading({ series, children }) {
+export function SeriesHeading({ series, hasIcon = true, children }) {
   const styles = useStyles();
   const isTextLarge = useLargeText();
   const concern = useSelector((state) => selectMainConcern(state, series));
@@ -19,7 +19,7 @@ export function SeriesHeading({ series, children }) {
 
   return (
     <View style={styles.row}>
-      {!isTextLarge && <IconTile {...CONCERN_APPEARANCE[concern]} />}
+      {hasIcon && !isTextLarge && <IconTile {...CONCERN_APPEARANCE[concern]} />}
       <View style={styles.text}>
         <AppText variant="title">{series.title}</AppText>
         <AppText variant="caption" color="textSecondary">

@@ -12,7 +12,9 @@ export function SeriesOverview({ series, progress }) {
 
   return (
     <Card style={styles.card}>
-      <SeriesArtwork series={series} height={132} />
+      <View style={styles.banner}>
+        <SeriesArtwork series={series} style={styles.artwork} />
+      </View>
       <View style={styles.content}>
         <SeriesHeading series={series} />
         {series.description ? <AppText>{series.description}</AppText> : null}
@@ -22,7 +24,15 @@ export function SeriesOverview({ series, progress }) {
   );
 }
 
-const useStyles = createStylesHook(({ spacing }) => ({
+const useStyles = createStylesHook(({ radius, spacing }) => ({
   card: { gap: 0, padding: 0 },
+  banner: {
+    aspectRatio: 2,
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  // Thumbnails are square with their subject above the middle, which a centred crop would cut.
+  artwork: { width: '100%', aspectRatio: 1, marginTop: '-10%' },
   content: { gap: spacing.md, padding: spacing.lg },
 }));
