@@ -17,11 +17,11 @@ const TONE_MAPPING_FILTERS = [
   'zscale=transfer=bt709:matrix=bt709:range=tv',
   'format=yuv420p',
 ];
-// The Player fills a portrait screen, so other shapes are letterboxed instead of losing their sides.
-const PORTRAIT_FRAME_FILTERS = [
-  'scale=720:1280:force_original_aspect_ratio=decrease:force_divisible_by=2:out_color_matrix=bt709:out_range=tv',
+// Fits the picture within 1280×1280, which makes 16:9 footage 720p. It never enlarges or crops.
+const OUTPUT_FILTERS = [
+  "scale='min(iw,1280)':'min(ih,1280)':force_original_aspect_ratio=decrease:force_divisible_by=2",
+  'scale=out_color_matrix=bt709:out_range=tv',
   'format=yuv420p',
-  'pad=720:1280:-1:-1',
   'setsar=1',
 ];
 
@@ -76,14 +76,14 @@ export async function inspectVideo(sourcePath) {
   };
 }
 
-/** Writes a 720×1280 H.264 and AAC file with its index first. */
+/** Writes an upright, 8-bit H.264 and AAC file with its index first. */
 export async function transcodeVideo({ sourcePath, durationSec, hasAudio, isHdr }, outputPath) {
   await runFfmpeg(
     [
       getInputArguments(sourcePath),
       hasAudio ? [] : ['-f', 'lavfi', '-i', `anullsrc=duration=${durationSec}`],
       ['-map', '0:V:0', '-map', hasAudio ? '0:a:0' : '1:a:0'],
-      ['-vf', [...getSourceFilters(isHdr), ...PORTRAIT_FRAME_FILTERS].join(',')],
+      ['-vf', [...getSourceFilters(isHdr), ...OUTPUT_FILTERS].join(',')],
       ENCODING_ARGUMENTS,
       outputPath,
     ].flat(),

@@ -2,11 +2,14 @@ import { catalogIdSchema } from '../../fieldSchemas.js';
 import { InputError } from '../problems.js';
 
 const TRUE_VALUES = ['yes', 'y', 'true', '1'];
-const FALSE_VALUES = ['no', 'n', 'false', '0', ''];
+const FALSE_VALUES = ['no', 'n', 'false', '0'];
 
-/** Returns only the letters and digits of text, in lower case, so "Low mood" equals "lowMood". */
+/** Keeps only letters and digits, unaccented and in lower case, so "Low mood" equals "lowMood". */
 export function normalizeLabel(text) {
-  return text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
 }
 
 export function parseLine(text) {

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { MAX_CLASS_COUNT } from '@leeway/domain';
 import { CsvError, parse } from 'csv-parse/sync';
 import { InputError } from '../problems.js';
@@ -100,7 +101,10 @@ export function parseTable(text, columns) {
   if (problems.length > 0) return { rows: [], problems };
 
   const rows = [];
-  for (const { rowNumber, values } of bodyRows.filter((row) => !isHeader(row.values, columns))) {
+  for (const { rowNumber, values } of bodyRows) {
+    const isRepeatedHeader = isDeepStrictEqual(values, header.values);
+    if (isRepeatedHeader) continue;
+
     const message = findCellCountMistake(values, headerNames, columns);
     if (message) {
       problems.push({ rowNumber, message });

@@ -1,0 +1,102 @@
+import assert from 'node:assert/strict';
+import { readdir } from 'node:fs/promises';
+import { after, beforeEach, test } from 'node:test';
+import { createPublishingFixture } from './publishingFixture.js';
+
+const fixture = await createPublishingFixture();
+const { publish, writeClasses, writeSeries, writeSourceFile } = fixture;
+
+beforeEach(fixture.reset);
+after(fixture.stop);
+
+async function listProblemLocations() {
+  const { problems } = await publish().catch((error) => error);
+  return problems.map(({ fileName, rowNumber, column }) => [fileName, rowNumber, column]);
+}
+
+test('every problem is reported once, with its file, row and column', async () => {
+  await writeClasses(
+    { technique: 'Yoga', free: 'Maybe', title: 'x'.repeat(121) },
+    { id: 'second', coach: 'nobody', video: 'missing.mov' },
+    { id: 'with space', concerns: '', thumbnail: 'coaches.csv' },
+  );
+  await writeSeries('reset;second');
+
+  assert.deepEqual(await listProblemLocations(), [
+    ['classes.csv', 2, 'technique'],
+    ['classes.csv', 2, 'free'],
+    ['classes.csv', 2, 'title'],
+    ['classes.csv', 3, 'coach'],
+    ['classes.csv', 3, 'video'],
+    ['classes.csv', 4, 'id'],
+    ['classes.csv', 4, 'concerns'],
+    ['classes.csv', 4, 'thumbnail'],
+    ['series.csv', 2, 'classes'],
+  ]);
+});
+
+test('one bad cell stops every row and file from being published', async () => {
+  await fixture.clearStoredMedia();
+  await writeClasses({}, { id: 'second', captions: 'missing.srt' });
+
+  await assert.rejects(
+    publish(),
+    /classes.csv, row 3, column captions: "missing.srt" is not in the directory/,
+  );
+
+  assert.deepEqual((await fixture.readCatalog()).coaches, []);
+  assert.deepEqual(await readdir(fixture.server.mediaDirectory), []);
+});
+
+test('a repeated id is reported on its second row', async () => {
+  await writeClasses({}, {});
+
+  assert.deepEqual(await listProblemLocations(), [['classes.csv', 3, 'id']]);
+});
+
+test('an id that differs from a published one only in case is refused', async () => {
+  await publish();
+  await writeClasses({ id: 'Reset' });
+
+  await assert.rejects(publish(), /"Reset" is published as "reset"/);
+});
+
+test('a class in a published series cannot be withdrawn', async () => {
+  await writeClasses({ withdrawn: 'Yes' });
+  await writeSeries('reset;'.repeat(8));
+
+  assert.deepEqual(await listProblemLocations(), [['classes.csv', 2, 'withdrawn']]);
+});
+
+test('a file outside the directory is refused', async () => {
+  await writeClasses({ video: '../template/reset.mov' });
+
+  await assert.rejects(publish(), /is not in the directory/);
+});
+
+for (const encoding of ['latin1', 'utf16le']) {
+  test(`a spreadsheet saved as ${encoding} gets advice on saving it`, async () => {
+    await writeSourceFile(
+      'coaches.csv',
+      Buffer.from('id,name,specialty,bio,photo\nzoe,Zoë,Calm,Hi,noor.jpg', encoding),
+    );
+
+    await assert.rejects(
+      publish(),
+      /coaches.csv: is not UTF-8 text. Use Save As, and choose "CSV UTF-8"/,
+    );
+  });
+}
+
+test('references to an unreadable spreadsheet are not reported as unknown', async () => {
+  await writeSourceFile('coaches.csv', 'id,name,specialty,bio\nnoor,Noor,Calm,Short resets.');
+
+  assert.deepEqual(await listProblemLocations(), [['coaches.csv', 1, 'photo']]);
+});
+
+test('a directory without spreadsheets is refused with their names', async () => {
+  await assert.rejects(
+    publish({ directory: fixture.server.mediaDirectory }),
+    /no coaches.csv, classes.csv or series.csv/,
+  );
+});

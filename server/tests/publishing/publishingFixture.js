@@ -1,0 +1,88 @@
+import { cp, mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { readCatalog } from '../../src/catalog/readCatalog.js';
+import { publishDirectory } from '../../src/publishing/publishDirectory.js';
+import { startTestServer } from '../support/testServer.js';
+import { generateMedia, getVideoInputOptions } from './mediaFixtures.js';
+
+const DEFAULT_CLASS_CELLS = {
+  id: 'reset',
+  title: 'A reset',
+  coach: 'noor',
+  technique: 'Breathwork',
+  concerns: 'Stress, Lack of focus',
+  causes: 'Work',
+  video: 'reset.mov',
+  free: 'Yes',
+  thumbnail: '',
+  captions: '',
+  withdrawn: '',
+};
+
+/** Starts a server, and returns functions that edit and publish a content directory. */
+export async function createPublishingFixture() {
+  const server = await startTestServer();
+  const { database, mediaDirectory } = server;
+  const rootDirectory = await mkdtemp(path.join(tmpdir(), 'leeway-publishing-'));
+  const templateDirectory = path.join(rootDirectory, 'template');
+  const directory = path.join(rootDirectory, 'spring');
+
+  await mkdir(templateDirectory);
+  await generateMedia(templateDirectory, 'reset.mov', getVideoInputOptions(12));
+  await generateMedia(templateDirectory, 'noor.jpg', '-f lavfi -i color=size=60x80 -frames:v 1');
+
+  function writeSourceFile(name, content) {
+    return writeFile(path.join(directory, name), content);
+  }
+
+  /** Writes classes.csv with one row for each argument, which overrides the default cells. */
+  function writeClasses(...rowOverrides) {
+    const rows = rowOverrides.map((overrides) =>
+      Object.values({ ...DEFAULT_CLASS_CELLS, ...overrides }).map((cell) => `"${cell}"`),
+    );
+    return writeSourceFile('classes.csv', [Object.keys(DEFAULT_CLASS_CELLS), ...rows].join('\n'));
+  }
+
+  function writeSeries(classes) {
+    return writeSourceFile(
+      'series.csv',
+      `id,title,coach,description,classes\nweek,A week,Noor,Daily.,${classes}`,
+    );
+  }
+
+  async function clearStoredMedia() {
+    await rm(mediaDirectory, { recursive: true });
+    await mkdir(mediaDirectory);
+  }
+
+  /** Empties the catalog and restores one coach and one class row. Stored media stays, for speed. */
+  async function reset() {
+    await database.query('TRUNCATE coaches, classes, series CASCADE');
+    await rm(directory, { recursive: true, force: true });
+    await cp(templateDirectory, directory, { recursive: true });
+    await writeSourceFile(
+      'coaches.csv',
+      'id,name,specialty,bio,photo\nnoor,Noor,Calm,Short resets.,noor.jpg',
+    );
+    await writeClasses({});
+  }
+
+  async function stop() {
+    await server.stop();
+    await rm(rootDirectory, { recursive: true });
+  }
+
+  return {
+    server,
+    directory,
+    writeSourceFile,
+    writeClasses,
+    writeSeries,
+    publish: (options) => publishDirectory({ database, mediaDirectory, directory, ...options }),
+    readCatalog: (updatedSince) => readCatalog(database, updatedSince),
+    clearStoredMedia,
+    reset,
+    stop,
+  };
+}
