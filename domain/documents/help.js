@@ -4,7 +4,7 @@ export function buildHelpSections({ operatorContact }) {
       heading: 'I need help right now',
       paragraphs: [
         'If you or someone else is in danger, call your local emergency number. Leeway is not a medical or crisis service, and nobody is watching your check-ins.',
-        'For a hard moment, tap Calm now on Home or on the welcome screen. It guides your breathing for one minute and shows where to find crisis support. It needs no account, subscription or connection.',
+        'For a hard moment, tap Calm now on Home or on the welcome screen. It guides your breathing for one minute, and needs no account, subscription or connection.',
       ],
     },
     {
@@ -18,6 +18,13 @@ export function buildHelpSections({ operatorContact }) {
       paragraphs: [
         'Leeway looks at the concerns and causes you picked, your coach, your latest check-in and the time of day. It favours classes that you haven’t finished in the last week.',
         'You can change your concerns, causes and coach in Settings.',
+      ],
+    },
+    {
+      heading: 'How do I practise safely?',
+      paragraphs: [
+        'Never practise while driving or in water. Stop any exercise that hurts or makes you dizzy or more distressed, and breathe normally.',
+        'The coaches are illustrated guides, not real people or health professionals. If you keep struggling, talk to a doctor or therapist.',
       ],
     },
     {
@@ -53,7 +60,7 @@ export function buildHelpSections({ operatorContact }) {
       heading: 'How do I cancel or restore Leeway Plus?',
       paragraphs: [
         'To cancel, open Settings and choose Manage subscription. You keep Leeway Plus until the end of the period you paid for.',
-        'If you have paid and classes are still locked, open a locked class and choose Restore.',
+        'If you have paid and classes are still locked, open a locked class and choose Restore purchase.',
       ],
     },
     {

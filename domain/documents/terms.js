@@ -10,7 +10,7 @@ export function buildTermsSections({ operatorName, operatorContact }) {
       heading: 'Leeway is not a medical service',
       paragraphs: [
         'Classes and scores are for general wellbeing. They do not diagnose, treat or prevent any condition, and they don’t replace a doctor or therapist. In an emergency, call your local emergency number.',
-        'Stop any exercise that hurts or makes you dizzy or more distressed. Don’t follow a class while driving. If you are pregnant or have a heart or breathing condition, ask a clinician before trying breathing or movement classes.',
+        'Stop any exercise that hurts or makes you dizzy or more distressed. Don’t follow a class while driving or in water. If you are pregnant or have a heart or breathing condition, ask a clinician before trying breathing or movement classes.',
         'The illustrated coaches are fictional characters. Their classes were written by an AI model from published techniques, not by clinicians.',
       ],
     },

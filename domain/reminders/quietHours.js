@@ -1,6 +1,7 @@
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 
-function parseMinuteOfDay(time) {
+/** Converts time (HH:mm) to minutes after 00:00. */
+export function parseMinuteOfDay(time) {
   const [hours, minutes] = time.split(':').map(Number);
   return hours * minutesInHour + minutes;
 }

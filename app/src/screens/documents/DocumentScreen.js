@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 
 import { showErrorToast } from '../../adapters/toast';
 import { Button } from '../../components/Button';
+import { CrisisLine } from '../../components/CrisisLine';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../services/ServicesContext';
 import { CollapsibleSection } from './components/CollapsibleSection';
@@ -21,11 +22,14 @@ export function DocumentScreen({ navigation, route }) {
   const { operator } = useServices();
   const { title, sections } = buildDocument(documentId, operator);
   const [firstSection, ...otherSections] = sections;
-  const Section = documentId === 'help' ? CollapsibleSection : DocumentSection;
+  const isHelp = documentId === 'help';
+  const Section = isHelp ? CollapsibleSection : DocumentSection;
 
   return (
     <Screen title={title} onBack={navigation.goBack}>
-      <DocumentSection icon={DOCUMENT_ICONS[documentId]} {...firstSection} />
+      <DocumentSection icon={DOCUMENT_ICONS[documentId]} {...firstSection}>
+        {isHelp && <CrisisLine />}
+      </DocumentSection>
       {otherSections.map((section) => (
         <Section key={section.heading} {...section} />
       ))}

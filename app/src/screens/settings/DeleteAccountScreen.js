@@ -26,11 +26,7 @@ export function DeleteAccountScreen({ navigation }) {
   const manageSubscription = useManageSubscription();
 
   return (
-    <Screen
-      title="Delete account"
-      onBack={navigation.goBack}
-      footer={<DeletionForm onCancel={navigation.goBack} />}
-    >
+    <Screen title="Delete account" onBack={navigation.goBack} footer={<DeletionForm />}>
       <View style={styles.heading}>
         <IconTile icon={CircleAlert} tone="error" size={64} isRound />
         <AppText variant="headline" align="center" accessibilityRole="header">

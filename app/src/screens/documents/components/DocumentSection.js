@@ -6,7 +6,7 @@ import { IconTile } from '../../../components/IconTile';
 import { createStylesHook } from '../../../theme/createStylesHook';
 import { Paragraphs } from './Paragraphs';
 
-export function DocumentSection({ icon, heading, paragraphs }) {
+export function DocumentSection({ icon, heading, paragraphs, children }) {
   const styles = useStyles();
 
   return (
@@ -18,6 +18,7 @@ export function DocumentSection({ icon, heading, paragraphs }) {
         </AppText>
       </View>
       <Paragraphs paragraphs={paragraphs} />
+      {children}
     </Card>
   );
 }

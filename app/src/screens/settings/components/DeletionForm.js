@@ -1,15 +1,16 @@
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { View } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { Button } from '../../../components/Button';
 import { FieldError } from '../../../components/FieldError';
 import { TextField } from '../../../components/TextField';
 import { deleteAccount } from '../../../store/account/thunks';
 import { selectIsOnline } from '../../../store/device/selectors';
 import { selectAccessStatus } from '../../../store/entitlement/selectors';
 import { createStylesHook } from '../../../theme/createStylesHook';
-import { ButtonRow } from './ButtonRow';
 
 const CONFIRMATION_WORD = 'DELETE';
 const OFFLINE_MESSAGE = 'You’re offline. Connect to delete your account.';
@@ -17,7 +18,7 @@ const OFFLINE_MESSAGE = 'You’re offline. Connect to delete your account.';
 const FAILURE_MESSAGE = 'Leeway couldn’t confirm the deletion. Try again.';
 const BILLING_MESSAGE = 'Leeway Plus continues until you cancel it in the store.';
 
-export function DeletionForm({ onCancel }) {
+export function DeletionForm() {
   const styles = useStyles();
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
@@ -56,17 +57,13 @@ export function DeletionForm({ onCancel }) {
       />
       {!isOnline && <FieldError message={OFFLINE_MESSAGE} />}
       {isOnline && status === 'failed' && <FieldError message={FAILURE_MESSAGE} />}
-      <ButtonRow
-        actions={[
-          { label: 'Cancel', variant: 'secondary', disabled: isDeleting, onPress: onCancel },
-          {
-            label: 'Delete my account',
-            variant: 'destructive',
-            disabled: !isConfirmed || !isOnline,
-            isLoading: isDeleting,
-            onPress: handleDelete,
-          },
-        ]}
+      <Button
+        label="Delete my account"
+        icon={Trash}
+        variant="destructive"
+        disabled={!isConfirmed || !isOnline}
+        isLoading={isDeleting}
+        onPress={handleDelete}
       />
     </View>
   );

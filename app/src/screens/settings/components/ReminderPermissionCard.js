@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { selectShouldPromptForReminders } from '../../../store/reminders/selectors';
 import { reminderPromptAnswered } from '../../../store/reminders/slice';
 import { requestPushPermission } from '../../../store/reminders/thunks';
 import { createStylesHook } from '../../../theme/createStylesHook';
-import { ButtonRow } from './ButtonRow';
 
 /** Explains reminders before the system prompt appears. It renders nothing once answered. */
 export function ReminderPermissionCard() {
@@ -32,16 +32,19 @@ export function ReminderPermissionCard() {
         Leeway can suggest a class when you wake, during the day and before bed. You choose the
         times in Settings.
       </AppText>
-      <ButtonRow
-        actions={[
-          {
-            label: 'Not now',
-            variant: 'secondary',
-            onPress: () => dispatch(reminderPromptAnswered()),
-          },
-          { label: 'Remind me', onPress: () => dispatch(requestPushPermission()) },
-        ]}
-      />
+      <View style={styles.actions}>
+        <Button
+          label="Not now"
+          variant="secondary"
+          onPress={() => dispatch(reminderPromptAnswered())}
+          style={styles.action}
+        />
+        <Button
+          label="Remind me"
+          onPress={() => dispatch(requestPushPermission())}
+          style={styles.action}
+        />
+      </View>
     </Card>
   );
 }
@@ -49,4 +52,6 @@ export function ReminderPermissionCard() {
 const useStyles = createStylesHook(({ spacing }) => ({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  action: { flexGrow: 1, flexShrink: 1 },
 }));
