@@ -13,7 +13,7 @@ function getInhalePose({ breath }) {
 }
 
 function getExhalePose(state) {
-  return { ...getInhalePose(state), lipPurse: 0.55, mouthOpenness: 0.05 };
+  return { ...getInhalePose(state), lipPurse: 0.45, smile: 0.7 };
 }
 
 function getBellyPose({ breath }) {

@@ -2,7 +2,7 @@ import { drawTransformed } from '../drawing/shapes.js';
 import { drawArms } from './arms.js';
 import { drawBackHair, drawHead, drawInHeadSpace } from './head.js';
 import { drawAttentionGlow, drawSoundWaves } from './highlights.js';
-import { drawCrossedLegs, drawSeatedLegs } from './legs.js';
+import { drawCrossedLegs, drawSeatedShins, drawSeatedThighs } from './legs.js';
 import { HIP_Y, drawTorso } from './torso.js';
 
 function drawLeaning(context, pose, draw) {
@@ -44,7 +44,8 @@ export function drawCrossLeggedCoach(context, appearance, pose) {
 }
 
 export function drawSeatedCoach(context, appearance, pose) {
+  drawSeatedThighs(context, appearance, pose);
   drawHeadAndTorso(context, appearance, pose);
-  drawSeatedLegs(context, appearance, pose);
+  drawSeatedShins(context, appearance, pose);
   drawArmsAndGlows(context, appearance, pose);
 }

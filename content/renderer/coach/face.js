@@ -86,7 +86,7 @@ export function drawFace(context, appearance, pose) {
     }
   });
   strokePath(context, 'M-8 27Q0 35 8 27', getSkinShade(skinColor, 0.34), 2.8);
-  drawMouth(context, appearance, pose);
+  drawTransformed(context, { x: pose.jawShift * 7 }, () => drawMouth(context, appearance, pose));
   if (glassesColor) {
     drawGlasses(context, glassesColor);
   }

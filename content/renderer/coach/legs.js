@@ -17,7 +17,7 @@ const BARE_FOOT_PATH = 'M0-16C-20-18-34-22-58-14C-76-8-76 8-58 12C-36 18-16 20 2
 export function drawCrossedLegs(context, { trouserColor, skinColor }) {
   const knee = { x: 168, y: 362 };
   const ankle = { x: -10, y: 396 };
-  fillEllipse(context, 0, 344, 112, 60, darkenColor(trouserColor, 0.28));
+  fillEllipse(context, 0, 344, 112, 60, darkenColor(trouserColor, 0.12));
   drawBothSides(context, () =>
     fillCapsule(context, { x: 46, y: HIP_Y + 18 }, knee, 48, 43, darkenColor(trouserColor, 0.12)),
   );
@@ -30,19 +30,38 @@ export function drawCrossedLegs(context, { trouserColor, skinColor }) {
   fillCapsule(context, knee, ankle, 43, 25, trouserColor);
 }
 
-export function drawSeatedLegs(context, { trouserColor, shoulderX }, pose) {
-  const thighColor = darkenColor(trouserColor, 0.16);
-  fillEllipse(context, 0, HIP_Y + 24, 80, 44, darkenColor(trouserColor, 0.3));
+function getSeatedLeg(pose, side) {
+  const lift = side < 0 ? pose.leftKneeLift : pose.rightKneeLift;
+  return {
+    lift,
+    knee: { x: 68 - lift * 8, y: 378 - lift * 76 },
+    ankle: { x: 62 - lift * 6, y: 534 - lift * 80 },
+  };
+}
+
+export function drawSeatedThighs(context, { trouserColor, shoulderX }, pose) {
+  const color = darkenColor(trouserColor, 0.2);
+  fillEllipse(context, 0, HIP_Y + 20, 80, 42, color);
+  drawBothSides(context, (side) =>
+    fillCapsule(
+      context,
+      { x: shoulderX - 42, y: HIP_Y + 16 },
+      getSeatedLeg(pose, side).knee,
+      48,
+      42,
+      color,
+    ),
+  );
+}
+
+export function drawSeatedShins(context, { trouserColor }, pose) {
   drawBothSides(context, (side) => {
-    const lift = side < 0 ? pose.leftKneeLift : pose.rightKneeLift;
-    const knee = { x: 68 - lift * 8, y: 378 - lift * 76 };
-    const ankle = { x: 62 - lift * 6, y: 534 - lift * 80 };
+    const { lift, knee, ankle } = getSeatedLeg(pose, side);
     drawAttentionGlow(context, { x: ankle.x + 5, y: ankle.y + 38, radius: 56 }, pose.footGlow);
     drawTransformed(context, { x: ankle.x, y: ankle.y + 20 }, () => {
       fillPath(context, SHOE_PATH, '#FFF8EE');
       strokePath(context, 'M-25 37H38', '#D8CCC4', 5);
     });
-    fillCapsule(context, { x: shoulderX - 40, y: HIP_Y + 24 }, knee, 47, 42, thighColor);
     fillCapsule(context, knee, ankle, 42 + lift * 3, 26, lightenColor(trouserColor, lift * 0.14));
   });
 }

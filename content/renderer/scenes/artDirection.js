@@ -57,7 +57,7 @@ export const ART_DIRECTION = {
   march: { palette: 'meadow', stance: 'onBench' },
   hands: { palette: 'dusk' },
   hug: { palette: 'blossom' },
-  face: { palette: 'plum', stance: 'inBed' },
+  face: { palette: 'midnight', stance: 'inBed', isCloseUp: true },
   duvet: { palette: 'ember', stance: 'inBed' },
 
   ride: { palette: 'azure', drawMotif: drawRiverValley },

@@ -14,7 +14,8 @@ import { drawCloud, drawMoon, drawSparkle } from '../scenery/sky.js';
 import { drawSky } from './background.js';
 import { CENTER_X, FRAME } from './layout.js';
 
-const COACH_TRANSFORM = { x: CENTER_X, y: 612, scale: 0.66 };
+const FULL_LENGTH_TRANSFORM = { x: CENTER_X, y: 612, scale: 0.66 };
+const CLOSE_UP_TRANSFORM = { x: CENTER_X, y: 860, scale: 1.5 };
 const PILLOW_PATH = 'M-176-222Q0-246 176-222Q196-120 176-14Q0 6-176-14Q-196-120-176-222Z';
 const DUVET_PATH =
   'M-262 150Q0 106 262 150Q282 460 266 760Q264 796 226 798H-226Q-264 796-266 760Q-282 460-262 150Z';
@@ -27,6 +28,10 @@ const CLOUDS = [
   { x: 650, y: 1330, scale: 4.4, scaleX: -1, proximity: 1 },
 ];
 const DIMMING_OPACITY = 0.38;
+
+function getBedTransform({ isCloseUp }) {
+  return isCloseUp ? CLOSE_UP_TRANSFORM : FULL_LENGTH_TRANSFORM;
+}
 
 function drawDuvet(context, palette, pose) {
   const color = lightenColor(palette.sky[2], 0.06);
@@ -54,9 +59,10 @@ function drawDuvet(context, palette, pose) {
 
 function drawBackground(context, shot) {
   const { palette } = shot;
-  drawSky(context, shot);
+  // The horizon colour is left out, because no landscape covers it here.
+  drawSky(context, { ...shot, palette: { ...palette, sky: palette.sky.slice(0, 2) } });
   drawMoon(context, { x: 612, y: 450, radius: 28 }, palette.light);
-  drawTransformed(context, COACH_TRANSFORM, () => {
+  drawTransformed(context, getBedTransform(shot), () => {
     fillRectangle(
       context,
       { x: -274, y: -310, width: 548, height: 200, radius: 56 },
@@ -71,18 +77,15 @@ function drawBackground(context, shot) {
   });
 }
 
-function drawForeground(context, { palette, coach }, { pose }) {
-  drawTransformed(context, COACH_TRANSFORM, () => {
+function drawForeground(context, shot, { pose }) {
+  const { palette, coach } = shot;
+  drawTransformed(context, getBedTransform(shot), () => {
     drawHeadAndTorso(context, coach.appearance, pose);
     drawDuvet(context, palette, pose);
     drawArmsAndGlows(context, coach.appearance, pose);
   });
   for (const { proximity, ...cloud } of CLOUDS) {
-    drawCloud(
-      context,
-      cloud,
-      mixColors(lightenColor(palette.sky[2], 0.12), palette.far, proximity),
-    );
+    drawCloud(context, cloud, mixColors(palette.sky[2], palette.sky[1], proximity));
   }
   fillRectangle(context, FRAME, addOpacity(palette.sky[0], DIMMING_OPACITY));
 }

@@ -15,7 +15,12 @@ export function createShot(exercise) {
   if (!Object.hasOwn(ART_DIRECTION, exercise.id)) {
     throw new Error(`ART_DIRECTION has no entry for exercise.id ${exercise.id}`);
   }
-  const { palette, drawMotif, stance = 'crossLegged' } = ART_DIRECTION[exercise.id];
+  const {
+    palette,
+    drawMotif,
+    stance = 'crossLegged',
+    isCloseUp = false,
+  } = ART_DIRECTION[exercise.id];
   const palettes = exercise.scene === 'night' ? NIGHT_PALETTES : DAY_PALETTES;
   return {
     exercise,
@@ -23,6 +28,7 @@ export function createShot(exercise) {
     timeline: buildTimeline(exercise.steps),
     palette: palettes[palette],
     drawMotif,
+    isCloseUp,
     random: createRandom(exercise.id),
     coach: {
       appearance: COACH_APPEARANCES[exercise.coachId],

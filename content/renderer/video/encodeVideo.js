@@ -21,9 +21,9 @@ function buildFfmpegArguments(audioPath, videoPath) {
     ['-f', 'rawvideo', '-pixel_format', 'rgba', '-video_size', `${FRAME.width}x${FRAME.height}`],
     ['-framerate', `${FRAMES_PER_SEC}`, '-i', 'pipe:0'],
     ['-f', 'f32le', '-ar', `${SAMPLE_RATE}`, '-i', audioPath],
-    ['-vf', 'scale=out_color_matrix=bt709,format=yuv420p'],
+    ['-vf', 'scale=out_color_matrix=bt709:flags=area,format=yuv420p'],
     ['-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'bt709'],
-    ['-c:v', 'libx264', '-preset', 'veryfast', '-crf', '25', '-threads', '2'],
+    ['-c:v', 'libx264', '-preset', 'veryfast', '-crf', '27', '-threads', '1'],
     ['-g', `${10 * FRAMES_PER_SEC}`, '-c:a', 'aac', '-b:a', '24k'],
     ['-movflags', '+faststart', videoPath],
   ].flat();
@@ -32,7 +32,7 @@ function buildFfmpegArguments(audioPath, videoPath) {
 function* generateFrames(shot, onFrame) {
   const renderFrame = createFrameRenderer(shot);
   for (let index = 0; index < getFrameCount(shot); index += 1) {
-    yield Buffer.from(renderFrame(index / FRAMES_PER_SEC).data());
+    yield renderFrame(index / FRAMES_PER_SEC).data();
     onFrame();
   }
 }

@@ -10,12 +10,13 @@ export function createFrameRenderer(shot) {
   const { exercise, scene, timeline, palette, coach } = shot;
   const canvas = createCanvas(FRAME.width, FRAME.height);
   const context = canvas.getContext('2d');
-  scene.drawBackground(context, shot);
-  const background = context.getImageData(0, 0, FRAME.width, FRAME.height);
+  const background = createCanvas(FRAME.width, FRAME.height);
+  scene.drawBackground(background.getContext('2d'), shot);
 
   return function renderFrame(timeSec) {
     const playhead = getPlayhead(timeline, timeSec);
-    context.putImageData(background, 0, 0);
+    context.clearRect(0, 0, FRAME.width, FRAME.height);
+    context.drawImage(background, 0, 0);
     scene.drawForeground(context, shot, { playhead, pose: getPose(coach, playhead) });
     drawCues(context, { name: exercise.name, color: getTextColor(palette) }, playhead);
     return canvas;
