@@ -4,7 +4,7 @@ export const API_URL = process.env.TEST_API_URL;
 
 const nodeFetch = globalThis.fetch;
 let interceptor = null;
-let connection = { isOpen: true, requests: [] };
+let connection = { isOpen: true, requests: [], serverResponses: [] };
 
 /** Sends from a new client address each time, so that tests share no per-IP sign-in limit. */
 export function fetchFromServer(url, options = {}) {
@@ -30,7 +30,11 @@ export async function fetchFromApp(url, options = {}) {
     signal: options.signal,
   };
   requestConnection.requests.push(request);
-  const forwardRequest = () => fetchFromServer(url, options);
+  const forwardRequest = () => {
+    const serverResponse = fetchFromServer(url, options);
+    requestConnection.serverResponses.push(serverResponse);
+    return serverResponse;
+  };
   try {
     const response = await (interceptor?.(request, forwardRequest) ?? forwardRequest());
     await response.clone().arrayBuffer();
@@ -46,8 +50,10 @@ export function closeConnection() {
   connection.isOpen = false;
 }
 
-export function openConnection() {
-  connection = { isOpen: true, requests: [] };
+/** Waits until the server has answered the previous launch, as it has after a real relaunch. */
+export async function reopenConnection() {
+  await Promise.allSettled(connection.serverResponses);
+  connection = { isOpen: true, requests: [], serverResponses: [] };
 }
 
 /** Returns { method, path, body } for each request since the last launch. */
@@ -73,4 +79,12 @@ export function setServerReachable(isReachable) {
 
 export function buildErrorResponse(status, code) {
   return new Response(JSON.stringify({ error: { code, message: code } }), { status });
+}
+
+/** Leaves the request unanswered and advances the clock until the app aborts it. */
+export function timeOutRequest({ signal }) {
+  while (!signal.aborted) {
+    jest.advanceTimersByTime(1000);
+  }
+  throw signal.reason;
 }

@@ -2,7 +2,7 @@ import { setImmediate as waitForEventLoop } from 'node:timers/promises';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { closeConnection, openConnection } from './network';
+import { closeConnection, reopenConnection } from './network';
 
 const MAX_PERSIST_DELAY_MS = 20;
 
@@ -23,5 +23,5 @@ export async function terminateApp() {
   jest.advanceTimersByTime(MAX_PERSIST_DELAY_MS);
   await waitForEventLoop();
   AsyncStorage.__INTERNAL_MOCK_STORAGE__ = storedRows;
-  openConnection();
+  await reopenConnection();
 }

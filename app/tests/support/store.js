@@ -1,6 +1,8 @@
 import { signIn } from '../../src/store/account/thunks';
 import { openStore } from '../../src/store/openStore';
+import { createSession, saveSession } from '../../src/store/sessions/thunks';
 import { selectIsSyncPending } from '../../src/store/sync/selectors';
+import { selectQueuedWriteCount } from '../../src/store/syncQueue/selectors';
 import { createMember, requestSignInCode } from './members';
 import { registerProcess } from './process';
 import { createServices } from './services';
@@ -16,6 +18,16 @@ export function waitForState(store, isExpectedState) {
     const unsubscribe = store.subscribe(checkState);
     checkState();
   });
+}
+
+export function waitForEmptyQueue(store) {
+  return waitForState(store, (state) => selectQueuedWriteCount(state) === 0);
+}
+
+/** Stores a Session as the Player would, and returns it. */
+export function playClassThroughStore(store, classId, watchedSec = 30) {
+  const session = store.dispatch(createSession(classId));
+  return store.dispatch(saveSession({ ...session, watchedSec })).session;
 }
 
 export function flushStorage(store) {
