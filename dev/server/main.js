@@ -19,6 +19,7 @@ const MEDIA_DIRECTORY = fileURLToPath(new URL('../../.output/media', import.meta
 /** Serves dev/index.js, which passes in the stand-ins for billing, push and health. */
 function serveDevEntry({ apiPort, metroPort }) {
   console.log(`Preview: http://localhost:${metroPort}`);
+  console.log("Stand-in controls: beside the preview, at /#controls, or in a phone's dev menu");
   printQrCode(`http://${getLanHost()}:${metroPort}`);
   const environment = { EXPO_PUBLIC_API_PORT: apiPort };
   return runMetro({ projectDirectory: DEV_DIRECTORY, port: metroPort, environment });

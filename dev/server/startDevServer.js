@@ -20,10 +20,11 @@ function createDevApp(productionApp, inbox) {
 
   app.get('/dev/sign-in-code', (request, response) => {
     const message = inbox.findLatestMessage(request.query.email);
+    response.set('Cache-Control', 'no-store');
     if (message) {
-      response.set('Cache-Control', 'no-store').json({ email: message.email, code: message.code });
+      response.json({ email: message.email, code: message.code });
     } else {
-      response.status(404).json({ error: { code: 'not_found', message: 'No code was sent.' } });
+      response.sendStatus(204);
     }
   });
 

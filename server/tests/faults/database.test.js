@@ -90,3 +90,15 @@ test('a connection dropped inside a transaction returns 503', async () => {
 
   assert.equal(response.status, 503);
 });
+
+test('a catalog read that failed is not served from the cache', async () => {
+  await runInTransaction(database, async (client) => {
+    await client.query('LOCK TABLE classes');
+    await Promise.all([
+      api.get('/catalog').expect(503),
+      waitForBlockedQuery(database).then(terminateBackend),
+    ]);
+  });
+
+  assert.equal((await api.get('/catalog')).body.classes.length, 10);
+});

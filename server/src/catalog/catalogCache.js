@@ -1,0 +1,43 @@
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import { runInSnapshot } from '../database/transaction.js';
+import { getCatalogUpdatedAt, listCatalogRecords } from './queries.js';
+
+const MAX_ENTRY_COUNT = 16;
+
+const compress = promisify(gzip);
+
+async function buildGzippedCatalog(database, updatedSince) {
+  const catalog = await runInSnapshot(database, async (client) => ({
+    ...(await listCatalogRecords(client, updatedSince)),
+    syncedAt: await getCatalogUpdatedAt(client),
+  }));
+  return compress(JSON.stringify(catalog));
+}
+
+/**
+ * Returns getGzippedCatalog({ updatedSince, syncedAt }), which resolves to the gzipped JSON of the
+ * records changed after updatedSince. Every new phone asks for the same body, and so does every
+ * phone after a publish, so each body is built once and concurrent requests share its promise.
+ */
+export function createCatalogCache(database) {
+  const bodiesByKey = new Map();
+
+  return async function getGzippedCatalog({ updatedSince, syncedAt }) {
+    const key = `${updatedSince} to ${syncedAt}`;
+    if (!bodiesByKey.has(key)) {
+      bodiesByKey.set(key, buildGzippedCatalog(database, updatedSince));
+    }
+    if (bodiesByKey.size > MAX_ENTRY_COUNT) {
+      const [oldestKey] = bodiesByKey.keys();
+      bodiesByKey.delete(oldestKey);
+    }
+
+    try {
+      return await bodiesByKey.get(key);
+    } catch (error) {
+      bodiesByKey.delete(key);
+      throw error;
+    }
+  };
+}
