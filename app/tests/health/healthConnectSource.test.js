@@ -1,6 +1,6 @@
 import { Linking, NativeModules, Platform } from 'react-native';
 
-jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'Europe/Berlin' }] }));
+import { setRegionSettings } from '../support/mocks/expoLocalization';
 
 const DATE = '2026-05-12';
 const RECORD_TYPES = ['SleepSession', 'HeartRateVariabilityRmssd', 'RestingHeartRate', 'Steps'];
@@ -68,6 +68,7 @@ beforeAll(() => {
 });
 
 beforeEach(() => {
+  setRegionSettings({ timeZone: 'Europe/Berlin' });
   healthStore = {
     sdkStatus: 3,
     isInitialized: false,

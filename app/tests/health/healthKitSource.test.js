@@ -1,8 +1,7 @@
 import { Linking, NativeModules } from 'react-native';
 
 import { createHealthKitSource } from '../../src/adapters/health/createHealthKitSource';
-
-jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'Europe/Berlin' }] }));
+import { setRegionSettings } from '../support/mocks/expoLocalization';
 
 const DATE = '2026-05-12';
 const source = createHealthKitSource();
@@ -46,6 +45,7 @@ async function readDay(date = DATE) {
 }
 
 beforeEach(() => {
+  setRegionSettings({ timeZone: 'Europe/Berlin' });
   NativeModules.AppleHealthKit = Object.create({});
   mockNativeMethod('isAvailable', true);
   mockNativeMethod('getSleepSamples', []);

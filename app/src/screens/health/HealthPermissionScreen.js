@@ -6,10 +6,10 @@ import Toast from 'react-native-toast-message';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { showErrorToast } from '../../adapters/toast';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { ScreenIntro } from '../../components/ScreenIntro';
 import { useServices } from '../../services/ServicesContext';
 import { selectAccessStatus } from '../../store/entitlement/selectors';
 import { selectHealthAccess } from '../../store/health/selectors';
@@ -89,14 +89,9 @@ export function HealthPermissionScreen({ navigation, route }) {
       footer={renderFooter()}
     >
       {!isRequesting && <HealthStatusNotice onOpenSettings={handleOpenSettings} />}
-      <View style={styles.introduction}>
-        <AppText variant="headline" accessibilityRole="header">
-          See how your body is doing
-        </AppText>
-        <AppText>
-          Leeway reads four things from {storeName} for your daily Mental Fitness score.
-        </AppText>
-      </View>
+      <ScreenIntro title="See how your body is doing">
+        Leeway reads four things from {storeName} for your daily Mental Fitness score.
+      </ScreenIntro>
       {isFreeMember && (
         <Notice
           icon={Lock}
@@ -115,7 +110,6 @@ export function HealthPermissionScreen({ navigation, route }) {
 }
 
 const useStyles = createStylesHook(({ spacing }) => ({
-  introduction: { gap: spacing.xs },
   actions: { flexDirection: 'row', gap: spacing.md },
   action: { flex: 1 },
 }));

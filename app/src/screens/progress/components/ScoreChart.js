@@ -34,6 +34,7 @@ export function ScoreChart({ points }) {
             // The library's default invents a value for each gap.
             interpolateMissingValues={false}
             disableScroll
+            allowFontScaling={false}
             width={plotWidth}
             height={PLOT_HEIGHT}
             spacing={columnWidth}
