@@ -1,11 +1,11 @@
 import { useSelector } from 'react-redux';
 
 import { Card } from '../../components/Card';
+import { formatLongDate } from '../../components/dateFormatting';
 import { Screen } from '../../components/Screen';
 import { CheckInRow } from './components/CheckInRow';
 import { Section } from './components/Section';
 import { SessionRow } from './components/SessionRow';
-import { formatLongDate } from './dateLabels';
 import { selectDayRecords } from './selectors';
 
 /** The calendar opens only dates that have at least one record. */

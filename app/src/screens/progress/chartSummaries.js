@@ -1,9 +1,9 @@
 import { computeMean } from '@leeway/domain';
 
+import { formatShortDate } from '../../components/dateFormatting';
 import { formatCount } from '../../components/formatting';
 import { getRatingOption } from '../../components/ratingScales';
 import { formatSleepDuration } from './scoreTexts';
-import { formatShortDate } from './dateLabels';
 
 // Each function takes one { date, value } point per date, with a null value for a gap.
 

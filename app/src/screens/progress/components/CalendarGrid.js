@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { formatLongDate, formatWeekday } from '../../../components/dateFormatting';
 import { formatCount } from '../../../components/formatting';
 import { Touchable } from '../../../components/Touchable';
 import { createStylesHook } from '../../../theme/createStylesHook';
-import { formatLongDate, formatWeekday } from '../dateLabels';
 
 const MAX_FONT_SCALE = 1.3;
 

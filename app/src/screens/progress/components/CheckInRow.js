@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux';
 
+import { formatClockTime } from '../../../components/dateFormatting';
 import { getRatingOption } from '../../../components/ratingScales';
 import { selectTimezone } from '../../../store/device/selectors';
-import { formatClockTime } from '../dateLabels';
 import { DetailRow } from './DetailRow';
 
 /** dateLabel is optional text that precedes the time. */

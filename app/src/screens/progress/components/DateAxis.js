@@ -2,7 +2,7 @@ import { daysInWeek } from 'date-fns/constants';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { formatShortDate, formatWeekday } from '../dateLabels';
+import { formatShortDate, formatWeekday } from '../../../components/dateFormatting';
 
 /** Labels each column of a week, or the first, middle and last date of a longer range. */
 export function DateAxis({ points }) {

@@ -9,6 +9,7 @@ import { useSelector } from 'react-redux';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { formatMonth } from '../../../components/dateFormatting';
 import { IconButton } from '../../../components/IconButton';
 import { MetricTiles } from '../../../components/MetricTiles';
 import { useAnnouncement } from '../../../components/useAnnouncement';
@@ -16,7 +17,6 @@ import { selectCheckIns } from '../../../store/checkIns/selectors';
 import { selectToday } from '../../../store/device/selectors';
 import { selectSessions } from '../../../store/sessions/selectors';
 import { createStylesHook } from '../../../theme/createStylesHook';
-import { formatMonth } from '../dateLabels';
 import { selectFirstHistoryMonth } from '../selectors';
 import { CalendarGrid } from './CalendarGrid';
 import { Section } from './Section';

@@ -1,23 +1,15 @@
-import { addDaysToDate } from '@leeway/domain';
 import FaceSlightlySmiling from 'lucide-react-native/icons/face-slightly-smiling';
 import { useSelector } from 'react-redux';
 
 import { Card } from '../../../components/Card';
+import { formatRecentDate } from '../../../components/dateFormatting';
 import { selectCheckIns } from '../../../store/checkIns/selectors';
 import { selectToday } from '../../../store/device/selectors';
-import { formatShortDate } from '../dateLabels';
 import { CheckInRow } from './CheckInRow';
 import { DetailRow } from './DetailRow';
 import { Section } from './Section';
 
 const RECENT_CHECK_IN_COUNT = 5;
-
-function formatRecentDate(date, today) {
-  if (date === today) {
-    return 'Today';
-  }
-  return date === addDaysToDate(today, -1) ? 'Yesterday' : formatShortDate(date);
-}
 
 export function RecentCheckIns() {
   const today = useSelector(selectToday);

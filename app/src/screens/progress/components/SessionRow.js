@@ -3,13 +3,13 @@ import { useSelector } from 'react-redux';
 
 import { Card } from '../../../components/Card';
 import { ClassRow } from '../../../components/ClassRow';
+import { formatClockTime } from '../../../components/dateFormatting';
 import { getRatingOption } from '../../../components/ratingScales';
 import { useOpenClass } from '../../../navigation/useOpenClass';
 import { getMediaUrl } from '../../../services/mediaUrls';
 import { useServices } from '../../../services/ServicesContext';
 import { selectClassById, selectCoachById } from '../../../store/catalog/selectors';
 import { selectTimezone } from '../../../store/device/selectors';
-import { formatClockTime } from '../dateLabels';
 import { DetailRow } from './DetailRow';
 
 const getMoodLabel = (mood) => getRatingOption('mood', mood).label;
