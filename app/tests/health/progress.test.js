@@ -203,7 +203,7 @@ describe('practice calendar', () => {
     await pressButton(/^Monday,? 4 May, 1 class, 1 check-in$/);
 
     expect(
-      await screen.findByLabelText(/^Before a hard meeting, 07:00 · Low to Good/),
+      await screen.findByLabelText(/^Before a hard meeting, 07:00 · Mood: Low to Good/),
     ).toBeOnTheScreen();
     expect(screen.getByLabelText('Check-in: mood 3 of 5, stress 4 of 5. 10:30')).toBeOnTheScreen();
     expect(screen.queryByText('Alone in a café')).toBeNull();

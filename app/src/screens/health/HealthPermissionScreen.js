@@ -17,6 +17,7 @@ import { healthPromptSkipped } from '../../store/health/slice';
 import { requestHealthAccess } from '../../store/health/thunks';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { describeAccessProblem } from './accessProblems';
+import { HealthArtwork } from './components/HealthArtwork';
 import { HealthDataList } from './components/HealthDataList';
 import { HealthStatusNotice } from './components/HealthStatusNotice';
 
@@ -89,8 +90,9 @@ export function HealthPermissionScreen({ navigation, route }) {
       footer={renderFooter()}
     >
       {!isRequesting && <HealthStatusNotice onOpenSettings={handleOpenSettings} />}
-      <ScreenIntro title="See how your body is doing">
-        Leeway reads four things from {storeName} for your daily Mental Fitness score.
+      {isSetup && <HealthArtwork />}
+      <ScreenIntro title="Listen to your body">
+        Your Mental Fitness score uses read-only access to {storeName}.
       </ScreenIntro>
       {isFreeMember && (
         <Notice
@@ -102,7 +104,7 @@ export function HealthPermissionScreen({ navigation, route }) {
       <Notice
         tone="success"
         icon={ShieldCheck}
-        title="Read-only, and it stays on this phone"
+        title="It stays on this phone"
         message="Leeway never changes your health data, and never sends it to us or anyone else."
       />
     </Screen>

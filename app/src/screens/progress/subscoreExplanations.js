@@ -74,7 +74,7 @@ function listHeartMeasurements({ hrvMs, restingHr }) {
   return [
     hrvMs && { label: 'Heart-rate variability', value: formatHrv(hrvMs), tone: 'teal' },
     restingHr && {
-      label: 'Resting heart rate (not scored)',
+      label: 'Resting heart rate (not\u00A0scored)',
       value: `${restingHr} bpm`,
       tone: 'rose',
     },

@@ -1,7 +1,12 @@
 import { SUBSCORE_NAMES } from '@leeway/domain';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Flame from 'lucide-react-native/icons/flame';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { LockedState } from '../../../components/LockedState';
+import { DetailRow } from './DetailRow';
 import { SubscoreBar } from './SubscoreBar';
 
 const TEXTS_BY_ACCESS_STATUS = {
@@ -26,6 +31,20 @@ export function LockedProgress({ accessStatus, onUnlock }) {
           <SubscoreBar key={name} name={name} value={null} />
         ))}
       </Card>
+      <Card style={styles.featureList}>
+        <DetailRow icon={ChartLine} title="Trends" detail="Score, sleep, stress and mood" />
+        <DetailRow icon={Flame} tone="accent" title="Streak" detail="Your days in a row" />
+        <DetailRow
+          icon={CalendarDays}
+          tone="violet"
+          title="Practice calendar"
+          detail="Every class and check-in"
+        />
+      </Card>
     </LockedState>
   );
 }
+
+const styles = StyleSheet.create({
+  featureList: { flexGrow: 1, justifyContent: 'flex-end' },
+});

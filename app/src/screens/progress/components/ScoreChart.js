@@ -19,10 +19,10 @@ export function ScoreChart({ points }) {
   const { colors, spacing } = useTheme();
   const styles = useStyles();
   const { width: windowWidth } = useWindowDimensions();
-  const [measuredWidth, setMeasuredWidth] = useState(null);
+  const [measuredWidth, setMeasuredWidth] = useState(0);
 
-  // Until the first layout, subtract the padding of the screen and of the card on both sides.
-  const plotWidth = (measuredWidth ?? windowWidth - 4 * spacing.xl) - Y_AXIS_WIDTH;
+  // Without a layout, subtract the padding of the screen and of the card on both sides.
+  const plotWidth = (measuredWidth || windowWidth - 4 * spacing.xl) - Y_AXIS_WIDTH;
   const columnWidth = plotWidth / points.length;
 
   return (

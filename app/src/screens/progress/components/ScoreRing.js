@@ -11,7 +11,7 @@ const SIZES = {
   large: { diameter: 140, strokeWidth: 16, textVariant: 'metric' },
 };
 
-/** The parent supplies the accessibility label. With a null total, only the track is drawn. */
+/** The parent supplies the accessibility label. */
 export function ScoreRing({ total, size }) {
   const { colors } = useTheme();
   const gradientId = useId();

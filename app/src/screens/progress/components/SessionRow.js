@@ -22,8 +22,8 @@ function describeOutcome({ completed, moodBefore, moodAfter }) {
     return 'Completed';
   }
   return moodBefore === null
-    ? `${getMoodLabel(moodAfter)} afterwards`
-    : `${getMoodLabel(moodBefore)} to ${getMoodLabel(moodAfter)}`;
+    ? `Mood after: ${getMoodLabel(moodAfter)}`
+    : `Mood: ${getMoodLabel(moodBefore)} to ${getMoodLabel(moodAfter)}`;
 }
 
 export function SessionRow({ session }) {

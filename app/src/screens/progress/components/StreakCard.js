@@ -7,11 +7,11 @@ import { DetailRow } from './DetailRow';
 
 function describeStreak({ dayCount, includesToday }) {
   if (dayCount === 0) {
-    return { title: 'No streak yet', detail: 'One class today starts it.' };
+    return { title: 'No streak yet', detail: 'A class today starts one.' };
   }
   return {
     title: `${dayCount}-day streak`,
-    detail: includesToday ? 'You made time for yourself today.' : 'One class today keeps it going.',
+    detail: includesToday ? 'You made time for yourself today.' : 'A class today keeps it going.',
   };
 }
 
