@@ -1,16 +1,18 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  buildFocusProgress,
-  fetchSyncedData,
-  launchPlayer,
-  PROMPT_QUESTION,
-} from '../player/playerSupport';
-import { pressButton } from '../support/app';
+import { buildFocusProgress, fetchSyncedData, PROMPT_QUESTION } from '../player/playerSupport';
+import { launchSignedInApp, openTab, pressButton } from '../support/app';
 import { playClassFor } from '../support/playback';
 
+async function openClassFromExplore(title) {
+  await openTab('Explore');
+  fireEvent.changeText(await screen.findByLabelText('Search classes'), title);
+  await pressButton(new RegExp(`^${title},`));
+}
+
 test('Acceptance check 3, Session completion: 25 s of 30 s saves completed = true and prompts', async () => {
-  const { member } = await launchPlayer('deadline', { isSubscriber: true });
+  const { member } = await launchSignedInApp({ isSubscriber: true });
+  await openClassFromExplore('With a deadline close');
 
   await playClassFor(25);
   await pressButton('Close');
@@ -21,10 +23,11 @@ test('Acceptance check 3, Session completion: 25 s of 30 s saves completed = tru
 });
 
 test('Acceptance check 4, Incomplete session: 10 s of 30 s completes neither class nor series day', async () => {
-  const { member } = await launchPlayer('focus-2', {
+  const { member } = await launchSignedInApp({
     isSubscriber: true,
     seriesProgress: [buildFocusProgress([1])],
   });
+  await openClassFromExplore('Focus step 2');
 
   await playClassFor(10);
   await pressButton('Close');

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Linking } from 'react-native';
 
 import { KeepAwake } from '../../src/components/KeepAwake';
@@ -12,14 +12,14 @@ import { launchSignedInApp, pressButton, pressControl, relaunchApp } from '../su
 import { setRegionSettings } from '../support/mocks/expoLocalization';
 import { interceptRequests } from '../support/network';
 import { loadClassVideo, playClassFor } from '../support/playback';
-import { fetchSyncedData, launchPlayer, openClassFromExplore } from './playerSupport';
+import { fetchSyncedData, launchPlayer, openPlayer } from './playerSupport';
 
 async function launchPlayerWithCaptions(body, responseOptions) {
   await launchSignedInApp();
   interceptRequests(({ path }) =>
     path.endsWith('.vtt') ? new Response(body, responseOptions) : undefined,
   );
-  await openClassFromExplore('meeting');
+  await openPlayer('meeting');
 }
 
 describe('the Player', () => {
@@ -145,7 +145,7 @@ describe('captions', () => {
     await pressControl('switch', 'Captions');
 
     await relaunchApp(services);
-    await openClassFromExplore('meeting');
+    await openPlayer('meeting');
 
     expect(screen.getByRole('switch', { name: 'Captions' })).not.toBeChecked();
   });
@@ -189,7 +189,7 @@ describe('the crisis line', () => {
 
     await pressControl('link', /^In crisis\?/);
 
-    await waitFor(() => expect(screen.getByText('Dial 116 123 from any phone.')).toBeOnTheScreen());
+    expect(await screen.findByText('Dial 116 123 from any phone.')).toBeOnTheScreen();
   });
 
   test('is absent from other classes', async () => {

@@ -7,7 +7,7 @@ import { setAirplaneMode } from '../support/device';
 import { getAlivePlayers, getVisiblePlayer } from '../support/mocks/expoVideo';
 import { fetchFromServer, getRequests } from '../support/network';
 import { leavePlayer, loadClassVideo, playClassFor } from '../support/playback';
-import { fetchSyncedData, launchPlayer, openClassFromExplore } from './playerSupport';
+import { fetchSyncedData, launchPlayer, openPlayer } from './playerSupport';
 
 function countEntitlementRequests() {
   return getRequests().filter(({ path }) => path === '/entitlement').length;
@@ -17,6 +17,20 @@ async function failVisiblePlayer() {
   const player = await waitFor(getVisiblePlayer);
   await act(async () => player.fail());
 }
+
+test('a class that is missing from the catalog is reported as unavailable', async () => {
+  await launchPlayer('unknown');
+
+  expect(screen.getByText('This class is no longer available')).toBeOnTheScreen();
+});
+
+test('a paid class that a free member opens directly leads to the Paywall', async () => {
+  await launchPlayer('deadline');
+
+  await pressButton('Unlock this class');
+
+  expect(await screen.findByText('Restore purchase')).toBeOnTheScreen();
+});
 
 describe('a failed video', () => {
   test('shows Retry when the player stays in loading', async () => {
@@ -63,7 +77,7 @@ describe('offline', () => {
   beforeEach(async () => {
     await launchSignedInApp();
     setAirplaneMode(true);
-    await openClassFromExplore('meeting');
+    await openPlayer('meeting');
     await screen.findByText('Connect to play');
   });
 
@@ -100,7 +114,7 @@ describe('the media token', () => {
     const initialRequestCount = countEntitlementRequests();
 
     jest.setSystemTime(Date.now() + 13 * millisecondsInHour);
-    await openClassFromExplore('focus-1');
+    await openPlayer('focus-1');
     await loadClassVideo();
 
     expect(countEntitlementRequests()).toBeGreaterThan(initialRequestCount);
@@ -153,7 +167,7 @@ describe('preloading', () => {
     await playClassFor(1);
     await leavePlayer();
 
-    await openClassFromExplore('cafe');
+    await openPlayer('cafe');
     await playClassFor(1);
 
     expect(getAlivePlayers()).toHaveLength(2);

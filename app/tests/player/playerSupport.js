@@ -1,22 +1,21 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { HomeScreen } from '../../src/screens/home/HomeScreen';
 import { flushSyncQueue } from '../../src/store/syncQueue/thunks';
-import { getStore, launchSignedInApp, openTab, pressButton } from '../support/app';
-import { TEST_CATALOG } from '../support/testCatalog';
+import { getStore, launchSignedInApp } from '../support/app';
 
 export const PROMPT_QUESTION = 'How do you feel now?';
 
-export async function openClassFromExplore(classId) {
-  const { title } = TEST_CATALOG.classes.find(({ id }) => id === classId);
-  await openTab('Explore');
-  fireEvent.changeText(await screen.findByLabelText('Search classes'), title);
-  await pressButton(new RegExp(`^${title},`));
+/** Navigates straight to the Player, as a reminder does. */
+export async function openPlayer(classId) {
+  const { navigation } = screen.UNSAFE_getByType(HomeScreen).props;
+  await act(async () => navigation.navigate('Player', { classId }));
 }
 
 /** Takes launchSignedInApp's options, and resolves to its result with the Player open. */
 export async function launchPlayer(classId, options) {
   const app = await launchSignedInApp(options);
-  await openClassFromExplore(classId);
+  await openPlayer(classId);
   return app;
 }
 

@@ -156,7 +156,7 @@ describe('the post-class prompt', () => {
     await pressControl('radio', /^Mood 4/);
     await pressButton('Skip');
 
-    expect(screen.getByLabelText('Search classes')).toBeOnTheScreen();
+    expect(screen.getByText('For you today')).toBeOnTheScreen();
     expect((await fetchSyncedData(member)).sessions).toMatchObject([{ moodAfter: null }]);
   });
 
@@ -166,7 +166,7 @@ describe('the post-class prompt', () => {
     await pressControl('radio', /^Mood 5/);
     await pressButton('Close');
 
-    expect(screen.getByLabelText('Search classes')).toBeOnTheScreen();
+    expect(screen.getByText('For you today')).toBeOnTheScreen();
     expect((await fetchSyncedData(member)).sessions).toMatchObject([{ moodAfter: 5 }]);
   });
 
