@@ -2,35 +2,51 @@ import { PRODUCT_IDS } from '@leeway/domain';
 
 import { FAKE_STORE, formatFakeReceipt } from './fakeReceipt.js';
 
-export const FAKE_FAILURE_MESSAGE = 'Your payment method was declined.';
-
+const FAILURE_MESSAGE = 'Your payment method was declined.';
+const STORAGE_KEY = 'fakeBilling:lastPurchase';
 const OFFERS = [
   { productId: PRODUCT_IDS.monthly, displayPrice: '£7.99', price: 7.99 },
   { productId: PRODUCT_IDS.annual, displayPrice: '£47.99', price: 47.99 },
 ];
 
+function createMemoryStorage() {
+  const items = new Map();
+  return {
+    getItem: (key) => items.get(key) ?? null,
+    setItem: (key, value) => items.set(key, value),
+  };
+}
+
 /**
- * Returns a Billing that sells from memory. One instance stands for one store account, so a test
- * that passes it to a second launch finds the earlier purchase.
+ * Returns a Billing that stands for one store account. It keeps the last purchase in storage, which
+ * has AsyncStorage's interface, because a real store's purchases outlive the app's process.
  */
-export function createFakeBilling() {
+export function createFakeBilling(storage = createMemoryStorage()) {
   const listeners = new Set();
   let purchaseOutcome = 'success';
-  let lastPurchase = null;
   let pendingProductId = null;
   let chargeCount = 0;
 
-  function chargeProduct(productId) {
+  async function readLastPurchase() {
+    return JSON.parse(await storage.getItem(STORAGE_KEY));
+  }
+
+  async function saveLastPurchase(purchase) {
+    await storage.setItem(STORAGE_KEY, JSON.stringify(purchase));
+  }
+
+  async function chargeProduct(productId) {
     const transactionId = `${Date.now()}-${Math.random().toString(36).slice(2)}`;
     chargeCount += 1;
-    lastPurchase = {
+    const purchase = {
       store: FAKE_STORE,
       receipt: formatFakeReceipt({ productId, transactionId }),
       productId,
       transactionId,
       isFinished: false,
     };
-    return lastPurchase;
+    await saveLastPurchase(purchase);
+    return purchase;
   }
 
   return {
@@ -41,28 +57,22 @@ export function createFakeBilling() {
     async purchase(productId) {
       switch (purchaseOutcome) {
         case 'failure':
-          throw new Error(FAKE_FAILURE_MESSAGE);
+          throw new Error(FAILURE_MESSAGE);
         case 'cancelled':
           return { status: 'cancelled' };
         case 'pending':
           pendingProductId = productId;
           return { status: 'pending' };
         default:
-          return { status: 'purchased', purchase: chargeProduct(productId) };
+          return { status: 'purchased', purchase: await chargeProduct(productId) };
       }
     },
 
-    async restore() {
-      return lastPurchase;
-    },
+    restore: readLastPurchase,
 
-    async getEntitlement() {
-      return lastPurchase;
-    },
+    getEntitlement: readLastPurchase,
 
-    async finishPurchase(purchase) {
-      lastPurchase = { ...purchase, isFinished: true };
-    },
+    finishPurchase: (purchase) => saveLastPurchase({ ...purchase, isFinished: true }),
 
     addPurchaseListener(listener) {
       listeners.add(listener);
@@ -84,8 +94,8 @@ export function createFakeBilling() {
 
     hasPendingPurchase: () => pendingProductId !== null,
 
-    approvePendingPurchase() {
-      chargeProduct(pendingProductId);
+    async approvePendingPurchase() {
+      await chargeProduct(pendingProductId);
       pendingProductId = null;
       listeners.forEach((listener) => listener());
     },

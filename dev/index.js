@@ -2,6 +2,7 @@ import { createTokenStore } from '@leeway/app/src/adapters/createTokenStore';
 import { deleteSharedFiles, shareFile } from '@leeway/app/src/adapters/shareFile';
 import { TimePicker } from '@leeway/app/src/adapters/TimePicker';
 import { App } from '@leeway/app/src/App';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { useState } from 'react';
 import { Platform } from 'react-native';
@@ -21,7 +22,7 @@ const phoneServices = { tokenStore: createTokenStore(), shareFile, deleteSharedF
 const services = {
   apiUrl: getApiUrl(),
   operator: { name: 'Leeway', email: 'support@example.com' },
-  billing: createFakeBilling(),
+  billing: createFakeBilling(AsyncStorage),
   push: createFakePush(),
   healthSource: createFakeHealth(),
   ...(isPreview ? previewServices : phoneServices),
