@@ -4,8 +4,10 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 
+import { EmptyState } from '../../components/EmptyState';
 import { selectAccessStatus, selectHasUnverifiedPayment } from '../../store/entitlement/selectors';
 import { OffersView } from './components/OffersView';
+import { PaywallFrame } from './components/PaywallFrame';
 import { VerificationView } from './components/VerificationView';
 
 export function PaywallScreen({ navigation, route }) {
@@ -25,6 +27,14 @@ export function PaywallScreen({ navigation, route }) {
     }
   }, [accessStatus, destination, isFocused, navigation]);
 
+  // Visible during the closing animation.
+  if (accessStatus === 'active') {
+    return (
+      <PaywallFrame>
+        <EmptyState icon={BadgeCheck} tone="success" title="You have Leeway Plus" />
+      </PaywallFrame>
+    );
+  }
   if (hasUnverifiedPayment) {
     return (
       <VerificationView

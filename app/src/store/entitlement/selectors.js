@@ -15,6 +15,9 @@ export const selectAccessStatus = createSelector([selectEntitlement, selectNow],
 
 export const selectHasEntitlement = (state) => selectAccessStatus(state) === 'active';
 
+export const selectHasLostEntitlement = ({ entitlement }) =>
+  entitlement.hasEverBeenActive && !entitlement.record.active;
+
 /** True after a payment whose verification got no verdict, until one arrives. */
 export const selectHasUnverifiedPayment = (state) =>
   selectPurchaseStage(state) === 'paid' && !selectIsPurchaseInProgress(state);

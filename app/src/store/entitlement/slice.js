@@ -8,6 +8,7 @@ export const entitlementSlice = createSlice({
   initialState: {
     record: { active: false, productId: null, expiresAt: null, checkedAt: null },
     mediaToken: null,
+    hasEverBeenActive: false,
     // How far this member's unverified purchase got: null, 'started' or 'paid'.
     purchaseStage: null,
     transient: { isPurchaseInProgress: false, verificationCount: 0 },
@@ -18,6 +19,7 @@ export const entitlementSlice = createSlice({
       const { active, productId, expiresAt, checkedAt, mediaToken, mediaTokenExpiresAt } = response;
       const tokenLifetimeMs = Date.parse(mediaTokenExpiresAt) - Date.parse(checkedAt);
       state.record = { active, productId, expiresAt, checkedAt: new Date(nowMs).toISOString() };
+      state.hasEverBeenActive ||= active;
       state.mediaToken = active
         ? { value: mediaToken, expiresAtMs: nowMs + tokenLifetimeMs }
         : null;

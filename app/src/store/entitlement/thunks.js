@@ -5,6 +5,7 @@ import { attemptRequest, isRefusal, isRequestError } from '../../services/errors
 import { clockTicked, readClock } from '../device/slice';
 import {
   selectHasEntitlement,
+  selectHasLostEntitlement,
   selectIsPurchaseInProgress,
   selectMediaToken,
   selectPurchaseStage,
@@ -61,7 +62,8 @@ export function verifyPurchase(purchase, { allowTransfer }) {
 }
 
 /**
- * Verifies the store's current purchase when it is unfinished, or when the member lacks access.
+ * Verifies the store's current purchase when it is unfinished. A finished one is sent only for a
+ * member who paid for it or lost access, since the server's daily recheck can lag behind the store.
  * Resolves to the outcome of verifyPurchase, or to 'skipped'.
  */
 function recoverPurchase() {
@@ -78,7 +80,8 @@ function recoverPurchase() {
     }
 
     const purchaseStage = selectPurchaseStage(getState());
-    if (purchase && (!purchase.isFinished || !selectHasEntitlement(getState()))) {
+    const isAccessExpected = purchaseStage === 'paid' || selectHasLostEntitlement(getState());
+    if (purchase && (!purchase.isFinished || isAccessExpected)) {
       const isOwnPayment = purchaseStage !== null && !purchase.isFinished;
       return dispatch(verifyPurchase(purchase, { allowTransfer: isOwnPayment }));
     }
