@@ -83,6 +83,14 @@ test('a file name may have a leading dash, spaces, decomposed accents and anothe
   assert.equal((await publishAndReadClass()).durationSec, 12);
 });
 
+test('an image name may have a percent sign', async () => {
+  await generateMedia(directory, 'red.jpg', '-f lavfi -i color=red:size=60x80 -frames:v 1');
+  await rename(path.join(directory, 'red.jpg'), path.join(directory, '100%done.jpg'));
+  await writeClasses({ thumbnail: '100%done.jpg' });
+
+  assert.match((await publishAndReadClass()).thumbPath, /^image\./);
+});
+
 test('a series can refer to a coach and classes of an earlier publish', async () => {
   await publish();
   await rm(path.join(directory, 'coaches.csv'));

@@ -3,7 +3,11 @@ import { mkdtemp, readFile, rm, stat, truncate, writeFile } from 'node:fs/promis
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, test } from 'node:test';
-import { inspectVideo, transcodeVideo } from '../../src/publishing/media/videos.js';
+import {
+  extractThumbnail,
+  inspectVideo,
+  transcodeVideo,
+} from '../../src/publishing/media/videos.js';
 import { generateMedia, getVideoInputOptions, probeMedia } from './mediaFixtures.js';
 
 const VIDEO_INPUT = getVideoInputOptions();
@@ -94,6 +98,15 @@ test('the location of the recording is removed', async () => {
   );
 
   assert.equal(format.tags.location, undefined);
+});
+
+test('a video whose picture ends before its audio still gets a thumbnail', async () => {
+  const sourcePath = await generateSource('still.mp4', `${getVideoInputOptions(1)} ${AUDIO_INPUT}`);
+  const outputPath = path.join(directory, 'still.webp');
+
+  await extractThumbnail({ sourcePath, durationSec: 10, isHdr: false }, outputPath);
+
+  assert.equal((await probeMedia(outputPath)).streams[0].width, 480);
 });
 
 for (const durationSec of [9, 301]) {

@@ -1,10 +1,10 @@
 import { runFfmpeg } from './ffmpeg.js';
 
 const IMAGE_SIZE = 480;
-const IMAGE_FORMATS = 'image2,jpeg_pipe,png_pipe,webp_pipe';
 
+/** ffmpeg's default image demuxer would read a "%d" in sourcePath as a sequence number. */
 function getInputArguments(sourcePath) {
-  return ['-format_whitelist', IMAGE_FORMATS, '-i', `file:${sourcePath}`];
+  return ['-f', 'image2pipe', '-i', `file:${sourcePath}`];
 }
 
 /** Returns the ffmpeg arguments that write the centre square of one frame as WebP. */

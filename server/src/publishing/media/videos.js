@@ -10,10 +10,10 @@ const THUMBNAIL_POSITION_RATIO = 1 / 3;
 
 const SQUARE_PIXEL_FILTERS = ['yadif=deint=interlaced', 'scale=trunc(iw*sar/2)*2:trunc(ih/2)*2'];
 const TONE_MAPPING_FILTERS = [
-  'zscale=transfer=linear:npl=100',
+  'zscale=transfer=linear:npl=203',
   'format=gbrpf32le',
   'zscale=primaries=bt709',
-  'tonemap=hable:desat=0',
+  'tonemap=mobius:desat=0',
   'zscale=transfer=bt709:matrix=bt709:range=tv',
   'format=yuv420p',
 ];
@@ -91,9 +91,14 @@ export async function transcodeVideo({ sourcePath, durationSec, hasAudio, isHdr 
 }
 
 export async function extractThumbnail({ sourcePath, durationSec, isHdr }, outputPath) {
+  const filters = [
+    // Holds the last frame, because the picture can end before the audio does.
+    `tpad=stop_mode=clone:stop_duration=${durationSec}`,
+    `trim=start=${Math.round(durationSec * THUMBNAIL_POSITION_RATIO)}`,
+    ...getSourceFilters(isHdr),
+  ];
   await runFfmpeg([
-    ...['-ss', (durationSec * THUMBNAIL_POSITION_RATIO).toFixed(1)],
     ...getInputArguments(sourcePath),
-    ...getImageOutputArguments(outputPath, getSourceFilters(isHdr)),
+    ...getImageOutputArguments(outputPath, filters),
   ]);
 }
