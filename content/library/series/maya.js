@@ -45,7 +45,7 @@ export const MAYA_SERIES = [
       'peopled-maya',
       'call-maya',
       'weekend-maya',
-      'needed-hana',
+      'needed-maya',
       'onemore-theo',
       'chores-maya',
       'visit-owen',

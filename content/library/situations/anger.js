@@ -6,7 +6,7 @@ export const ANGER_SITUATIONS = [
     cause: 'work',
     traits: ['public', 'reply', 'urge'],
     opening: 'Hands off the keyboard for a moment.',
-    closing: 'Draft it with the address line empty, and reread it in an hour.',
+    closing: 'Draft your reply with the address line empty, and reread it in an hour.',
   },
   {
     id: 'credit',
@@ -28,12 +28,12 @@ export const ANGER_SITUATIONS = [
   },
   {
     id: 'onhold',
-    title: 'On hold about a wrong charge',
+    title: 'After a wrong charge',
     concern: 'anger',
     cause: 'money',
     traits: [],
     opening: 'Your money, and now your time too.',
-    closing: 'Give the amount, the date and what you want. Get a reference.',
+    closing: 'When you ring, give the amount, the date and what you want. Get a reference.',
   },
   {
     id: 'price',
@@ -42,7 +42,7 @@ export const ANGER_SITUATIONS = [
     cause: 'money',
     traits: [],
     opening: 'Same thing, more money. Of course you’re cross.',
-    closing: 'Give it ten minutes this week: query it, switch it or drop it.',
+    closing: 'Give that bill ten minutes this week: query it, switch it or drop it.',
   },
   {
     id: 'comment',
@@ -78,7 +78,7 @@ export const ANGER_SITUATIONS = [
     cause: 'health',
     traits: ['unwell'],
     opening: 'It’s maddening when it won’t cooperate.',
-    closing: 'Do today’s version of the thing, even if it’s half.',
+    closing: 'Do what your body can manage today, even if it’s half.',
   },
   {
     id: 'kids',
@@ -96,7 +96,7 @@ export const ANGER_SITUATIONS = [
     cause: 'relationships',
     traits: ['grievance'],
     opening: 'It’s about more than the dishes.',
-    closing: 'Bring it up when neither of you is standing at the sink.',
+    closing: 'Bring up the chores when neither of you is standing at the sink.',
   },
   {
     id: 'heated',
@@ -105,7 +105,7 @@ export const ANGER_SITUATIONS = [
     cause: 'relationships',
     traits: ['reply', 'urge'],
     opening: 'Stepping away was a good move.',
-    closing: 'Take longer if you need it, and say when you’ll be back.',
+    closing: 'Take longer if you need it. If you don’t feel safe, stay away and get help.',
   },
   {
     id: 'rude',
@@ -114,7 +114,7 @@ export const ANGER_SITUATIONS = [
     cause: 'other',
     traits: ['public'],
     opening: 'That was uncalled for.',
-    closing: 'They’ve had a few minutes of your day. Keep the rest.',
+    closing: 'That stranger has had a few minutes of your day. Keep the rest.',
   },
   {
     id: 'tech',
@@ -123,7 +123,7 @@ export const ANGER_SITUATIONS = [
     cause: 'other',
     traits: ['urge'],
     opening: 'Step back from the thing for a minute.',
-    closing: 'Try it once more, slowly. Then leave it or ask someone.',
+    closing: 'Give the wretched thing one slow try. Then leave it or ask someone.',
   },
   {
     id: 'snappy',

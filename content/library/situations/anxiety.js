@@ -33,7 +33,7 @@ export const ANXIETY_SITUATIONS = [
     cause: 'money',
     traits: ['uncertainty'],
     opening: 'Not knowing is a weight of its own.',
-    closing: 'Look once and write it down. It’s a number, not a mark out of ten.',
+    closing: 'Look once. Your balance is a number, not a mark out of ten.',
   },
   {
     id: 'rent',
@@ -87,7 +87,7 @@ export const ANXIETY_SITUATIONS = [
     cause: 'health',
     traits: ['public', 'bodyWorry'],
     opening: 'Nothing to do until they call your name.',
-    closing: 'It’s fine to start with “I’m nervous”. They hear it every day.',
+    closing: 'It’s fine to start with “I’m nervous”. The staff hear it every day.',
   },
   {
     id: 'symptom',
@@ -96,7 +96,7 @@ export const ANXIETY_SITUATIONS = [
     cause: 'health',
     traits: ['bodyWorry', 'worry'],
     opening: 'The internet has never examined you.',
-    closing: 'Close the tabs. If it’s new or worrying, ask a doctor or pharmacist.',
+    closing: 'Close the tabs. If the symptom’s new or worrying, ask a doctor or pharmacist.',
   },
   {
     id: 'date',

@@ -15,7 +15,7 @@ export const BURNOUT_SITUATIONS = [
     cause: 'work',
     traits: ['public'],
     opening: 'You cared a great deal for a long time.',
-    closing: 'Tell someone how long it’s been like this: a manager or a doctor.',
+    closing: 'Tell a manager or a doctor how long work has felt like this.',
   },
   {
     id: 'onemoreask',
@@ -51,7 +51,7 @@ export const BURNOUT_SITUATIONS = [
     cause: 'social',
     traits: ['task'],
     opening: 'Even kind messages feel like jobs.',
-    closing: '“Low battery, thinking of you” will do for all of them.',
+    closing: '“Low battery, thinking of you” will do for every one of those messages.',
   },
   {
     id: 'organiser',
@@ -60,7 +60,7 @@ export const BURNOUT_SITUATIONS = [
     cause: 'social',
     traits: ['overload'],
     opening: 'It happens because you make it happen.',
-    closing: 'Let the next one be someone else’s to arrange.',
+    closing: 'Let the next get-together be someone else’s to arrange.',
   },
   {
     id: 'condition',
@@ -132,6 +132,6 @@ export const BURNOUT_SITUATIONS = [
     cause: 'other',
     traits: ['task'],
     opening: 'Forms, passwords, renewals. It never ends.',
-    closing: 'Do the one with a date on it. The others can sit.',
+    closing: 'Do the form with a deadline on it. The others can sit.',
   },
 ];

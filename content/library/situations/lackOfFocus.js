@@ -37,12 +37,12 @@ export const LACK_OF_FOCUS_SITUATIONS = [
   },
   {
     id: 'basket',
-    title: 'Browsing instead of doing',
+    title: 'Shopping to put things off',
     concern: 'lackOfFocus',
     cause: 'money',
     traits: ['urge', 'task'],
     opening: 'The basket will keep.',
-    closing: 'If you still want it tomorrow, it’ll be there.',
+    closing: 'Leave the basket until tomorrow, and see what you still want.',
   },
   {
     id: 'pings',
@@ -51,7 +51,7 @@ export const LACK_OF_FOCUS_SITUATIONS = [
     cause: 'social',
     traits: ['public', 'urge'],
     opening: 'They’ll manage without you for a bit.',
-    closing: 'Mute it for an hour. Catching up takes two minutes.',
+    closing: 'Mute the chat for an hour. Catching up takes two minutes.',
   },
   {
     id: 'drifting',
@@ -78,7 +78,7 @@ export const LACK_OF_FOCUS_SITUATIONS = [
     cause: 'health',
     traits: ['unwell', 'task'],
     opening: 'They’re dull, and they’re still waiting.',
-    closing: 'Do the first one only, and see if the second follows.',
+    closing: 'Do only the first exercise on your sheet, and see if the second follows.',
   },
   {
     id: 'present',
@@ -114,7 +114,7 @@ export const LACK_OF_FOCUS_SITUATIONS = [
     cause: 'other',
     traits: ['urge', 'task'],
     opening: 'Since you’re here, let’s use it well.',
-    closing: 'Put it somewhere you’d have to stand up to reach.',
+    closing: 'Put your phone somewhere you’d have to stand up to reach.',
   },
   {
     id: 'reread',
@@ -132,6 +132,6 @@ export const LACK_OF_FOCUS_SITUATIONS = [
     cause: 'other',
     traits: ['task'],
     opening: 'When it’s all urgent, it’s hard to move.',
-    closing: 'Any of them will do. Take the nearest.',
+    closing: 'Any job on the list will do. Take the nearest.',
   },
 ];

@@ -33,7 +33,7 @@ export const LONELINESS_SITUATIONS = [
     cause: 'money',
     traits: ['selfCriticism'],
     opening: 'That’s a lot to know all by yourself.',
-    closing: '“Things are a bit tight” is enough to start with.',
+    closing: 'Tell one person. “Things are a bit tight” is enough to start with.',
   },
   {
     id: 'invite',
@@ -60,7 +60,7 @@ export const LONELINESS_SITUATIONS = [
     cause: 'social',
     traits: ['reconnection'],
     opening: 'Nobody meant for it to get this long.',
-    closing: 'They may be thinking it’s been too long to write, too.',
+    closing: 'Your friend may be thinking it’s been too long to write, too.',
   },
   {
     id: 'housebound',
@@ -87,7 +87,7 @@ export const LONELINESS_SITUATIONS = [
     cause: 'relationships',
     traits: ['reconnection'],
     opening: 'They’re a long way off today.',
-    closing: 'Send them a picture of something ordinary from your day.',
+    closing: 'Send the person you miss a picture of something ordinary from your day.',
   },
   {
     id: 'unseen',

@@ -69,7 +69,7 @@ export const LOW_MOOD_SITUATIONS = [
     cause: 'health',
     traits: ['unwell'],
     opening: 'You thought you’d be further on by now.',
-    closing: 'Measure in weeks if you can. Single days wobble too much.',
+    closing: 'Measure your recovery in weeks. Single days wobble too much.',
   },
   {
     id: 'mirror',
@@ -96,7 +96,7 @@ export const LOW_MOOD_SITUATIONS = [
     cause: 'relationships',
     traits: ['sorrow', 'reconnection'],
     opening: 'Some days it’s as fresh as ever.',
-    closing: 'Say their name today, to someone or just to the room.',
+    closing: 'Say the name of the one you miss, to someone or just to the room.',
   },
   {
     id: 'letdown',
@@ -123,7 +123,7 @@ export const LOW_MOOD_SITUATIONS = [
     cause: 'other',
     traits: ['reconnection'],
     opening: 'You don’t need a reason to feel low.',
-    closing: 'If it’s been like this for two weeks or more, tell a doctor.',
+    closing: 'If you’ve felt low for two weeks or more, tell a doctor.',
   },
   {
     id: 'cry',

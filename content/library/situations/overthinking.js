@@ -6,7 +6,7 @@ export const OVERTHINKING_SITUATIONS = [
     cause: 'work',
     traits: ['public', 'worry', 'uncertainty'],
     opening: 'It’s gone, and rereading won’t edit it.',
-    closing: 'Stay out of the sent folder. They’ll ask if it’s unclear.',
+    closing: 'Stay out of the sent folder. People ask if something’s unclear.',
   },
   {
     id: 'perfect',
@@ -33,7 +33,7 @@ export const OVERTHINKING_SITUATIONS = [
     cause: 'money',
     traits: ['worry'],
     opening: 'You chose with what you knew then.',
-    closing: 'Keep it or return it. Decide once, by this evening.',
+    closing: 'Keep what you bought, or return it. Decide once, by this evening.',
   },
   {
     id: 'whatif',
@@ -51,7 +51,7 @@ export const OVERTHINKING_SITUATIONS = [
     cause: 'social',
     traits: ['worry', 'assumption'],
     opening: 'That one sentence, round and round.',
-    closing: 'They’re most likely replaying something of their own.',
+    closing: 'The others are most likely replaying something of their own.',
   },
   {
     id: 'read',
@@ -69,7 +69,7 @@ export const OVERTHINKING_SITUATIONS = [
     cause: 'health',
     traits: ['bodyWorry', 'worry'],
     opening: 'Checking only settles it for a minute.',
-    closing: 'Note it once for your doctor, and let the note hold it.',
+    closing: 'Write down what you noticed for your doctor, and let the note hold it.',
   },
   {
     id: 'advice',
@@ -78,7 +78,7 @@ export const OVERTHINKING_SITUATIONS = [
     cause: 'health',
     traits: ['bodyWorry'],
     opening: 'Everyone’s sure, and they all disagree.',
-    closing: 'Pick one person qualified to ask, and close the rest.',
+    closing: 'Pick one qualified person to ask, and close the other tabs.',
   },
   {
     id: 'tone',
@@ -96,7 +96,7 @@ export const OVERTHINKING_SITUATIONS = [
     cause: 'relationships',
     traits: ['worry', 'selfCriticism'],
     opening: 'You’ve been through this so many times.',
-    closing: 'It may never fully add up. You can still go and have lunch.',
+    closing: 'The ending may never fully add up. You can still go and have lunch.',
   },
   {
     id: 'parent',
@@ -105,7 +105,7 @@ export const OVERTHINKING_SITUATIONS = [
     cause: 'relationships',
     traits: ['worry', 'selfCriticism'],
     opening: 'You wonder because you care so much.',
-    closing: 'They need you to keep coming back, far more than to get it right.',
+    closing: 'Children need you to keep coming back, far more than to get it right.',
   },
   {
     id: 'decide',
@@ -123,7 +123,7 @@ export const OVERTHINKING_SITUATIONS = [
     cause: 'other',
     traits: ['worry', 'selfCriticism'],
     opening: 'That one again, after all this time.',
-    closing: 'Wincing at it shows how far you’ve moved since.',
+    closing: 'Wincing at an old mistake shows how far you’ve moved since.',
   },
   {
     id: 'noisy',
@@ -132,6 +132,6 @@ export const OVERTHINKING_SITUATIONS = [
     cause: 'other',
     traits: ['worry'],
     opening: 'It’s very busy in there today.',
-    closing: 'Put it all on paper, in any order, and walk away from it.',
+    closing: 'Put your thoughts on paper, in any order, and walk away from the page.',
   },
 ];

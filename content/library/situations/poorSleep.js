@@ -42,7 +42,7 @@ export const POOR_SLEEP_SITUATIONS = [
     cause: 'money',
     traits: ['worry'],
     opening: 'Nobody is expecting a payment tonight.',
-    closing: 'In daylight there are people you can ring about it.',
+    closing: 'The bill can wait for daylight, when there are people you can ring.',
   },
   {
     id: 'nightout',

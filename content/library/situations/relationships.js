@@ -15,7 +15,7 @@ export const RELATIONSHIPS_SITUATIONS = [
     cause: 'work',
     traits: ['public', 'assumption'],
     opening: 'It’s hard not to read into a short reply.',
-    closing: 'If it’s still there tomorrow, ask how things are going.',
+    closing: 'If your boss still seems off tomorrow, ask how things are going.',
   },
   {
     id: 'spending',
@@ -42,7 +42,7 @@ export const RELATIONSHIPS_SITUATIONS = [
     cause: 'social',
     traits: ['assumption', 'reconnection'],
     opening: 'You’ve noticed because they matter.',
-    closing: 'Send something that’s easy to answer.',
+    closing: 'Send your friend something that’s easy to answer.',
   },
   {
     id: 'sayno',
@@ -96,7 +96,7 @@ export const RELATIONSHIPS_SITUATIONS = [
     cause: 'relationships',
     traits: ['grievance'],
     opening: 'You do a lot that goes unmentioned.',
-    closing: 'It’s fair to say you’d like it noticed.',
+    closing: 'It’s fair to say you’d like your efforts noticed.',
   },
   {
     id: 'teen',
@@ -132,6 +132,6 @@ export const RELATIONSHIPS_SITUATIONS = [
     cause: 'other',
     traits: ['grievance', 'assumption'],
     opening: 'Home should be where you can unclench.',
-    closing: 'Say it over a cup of tea. Notes always sound crosser.',
+    closing: 'Talk to your housemate over a cup of tea. Notes always sound crosser.',
   },
 ];

@@ -24,7 +24,7 @@ export const STRESS_SITUATIONS = [
     cause: 'work',
     traits: ['public'],
     opening: 'All those messages can sit there a moment.',
-    closing: 'Answer the one that matters most. Plenty will never need you.',
+    closing: 'Answer the email that matters most. Plenty will never need you.',
   },
   {
     id: 'bill',
@@ -33,7 +33,7 @@ export const STRESS_SITUATIONS = [
     cause: 'money',
     traits: ['uncertainty'],
     opening: 'You opened it. Lots of people put that off.',
-    closing: 'Note the due date. If it’s too much, you can ask to spread it.',
+    closing: 'Note the due date. If the bill’s too much, you can ask to spread it.',
   },
   {
     id: 'payday',
@@ -51,7 +51,7 @@ export const STRESS_SITUATIONS = [
     cause: 'social',
     traits: [],
     opening: 'Put the cloth down for a moment.',
-    closing: 'They’re coming to see you. Leave the last job undone.',
+    closing: 'Your guests are coming to see you. Leave the last job undone.',
   },
   {
     id: 'diary',
@@ -60,7 +60,7 @@ export const STRESS_SITUATIONS = [
     cause: 'social',
     traits: [],
     opening: 'Even nice plans pile up.',
-    closing: 'Find the one you’d be relieved to move, and ask to move it.',
+    closing: 'Find the plan you’d be relieved to move, and ask to move it.',
   },
   {
     id: 'clinic',

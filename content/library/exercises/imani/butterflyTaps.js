@@ -20,14 +20,14 @@ export const BUTTERFLY_TAPS = {
       action: 'butterflyTap',
       cue: 'Tap left, tap right',
       hint: 'On your shoulders or your legs',
-      caption: 'Hands on opposite shoulders, or on your legs. Now tap: left, right. That’s it!',
+      caption: 'Hands on opposite shoulders, or on your legs. Now tap: left, right. That’s it.',
     },
     {
       durationSec: 10,
       action: 'slowButterflyTap',
       cue: 'Slow it down',
       hint: 'Eyes open, looking around',
-      caption: 'Slow it to a stroll. Keep your eyes open, and stop if it feels worse.',
+      caption: 'Slow the taps right down. Keep your eyes open, and stop if it feels worse.',
     },
     {
       durationSec: 9,
@@ -43,7 +43,7 @@ export const BUTTERFLY_TAPS = {
       action: 'selfHug',
       cue: 'And be still',
       hint: 'Let your hands rest',
-      caption: 'And let those hands rest where they are. Lovely.',
+      caption: 'And let those hands rest where they are.',
     },
     {
       durationSec: 5,

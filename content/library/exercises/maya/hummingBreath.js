@@ -5,7 +5,7 @@ export const HUMMING_BREATH = {
   technique: 'breathwork',
   concerns: ['anger', 'stress', 'loneliness', 'overthinking'],
   requiredTraits: [],
-  excludedTraits: ['public', 'reply'],
+  excludedTraits: ['public', 'reply', 'unwell'],
   isFree: false,
   scene: 'coach',
   steps: [

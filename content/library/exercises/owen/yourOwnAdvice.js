@@ -3,16 +3,7 @@ export const YOUR_OWN_ADVICE = {
   coachId: 'owen',
   name: 'Your own advice',
   technique: 'cbt',
-  concerns: [
-    'stress',
-    'anger',
-    'relationships',
-    'burnout',
-    'loneliness',
-    'lowMood',
-    'anxiety',
-    'lowEnergy',
-  ],
+  concerns: ['stress', 'anger', 'relationships', 'burnout', 'loneliness', 'lowMood', 'anxiety'],
   requiredTraits: [],
   excludedTraits: [],
   isFree: false,
@@ -30,7 +21,7 @@ export const YOUR_OWN_ADVICE = {
       cue: 'Use your own name',
       hint: 'Say what’s going on',
       caption:
-        'Say what you’re feeling, using your own name. Odd, I know. Skip this if you feel detached or unreal.',
+        'Say what you’re feeling, using your own name. Skip this if you feel detached or unreal.',
       card: { label: 'From outside', text: '“[Your name] is feeling… because…”' },
     },
     {
@@ -38,7 +29,7 @@ export const YOUR_OWN_ADVICE = {
       action: 'rest',
       cue: 'Does it make sense?',
       hint: 'As you’d judge a friend',
-      caption: 'If a friend told you that, would you think it understandable? I suspect so.',
+      caption: 'If a friend told you that, would you think it understandable? I think you would.',
       card: { label: 'Be fair', text: 'Would I blame a friend for feeling this?' },
     },
     {
@@ -47,7 +38,7 @@ export const YOUR_OWN_ADVICE = {
       cue: 'Give some advice',
       hint: 'One kind, practical line',
       caption:
-        'Give that person one line of advice. You’re generally quite good at this with other people.',
+        'What would you tell that friend they need right now? Say it to yourself, in the same tone.',
       card: { label: 'Your advice', text: '“Listen, what you need right now is…”' },
     },
     { durationSec: 5, action: 'close', cue: 'Sound advice', hint: 'Consider taking it' },

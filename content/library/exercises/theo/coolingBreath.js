@@ -71,7 +71,7 @@ export const COOLING_BREATH = {
       action: 'pursedExhale',
       cue: 'Blow softly',
       hint: 'Slow and steady',
-      caption: 'Out. That’s the whole job.',
+      caption: 'Out. Slow and steady.',
     },
     {
       durationSec: 2,

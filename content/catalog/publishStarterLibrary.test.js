@@ -1,0 +1,100 @@
+import assert from 'node:assert/strict';
+import { mkdtemp, readFile, readdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { after, before, test } from 'node:test';
+import { readCatalog } from '@leeway/server/src/catalog/readCatalog.js';
+import { createTestDatabase } from '@leeway/server/tests/support/testDatabase.js';
+import webvtt from 'node-webvtt';
+import { publishStarterLibrary } from './publishStarterLibrary.js';
+
+let testDatabase;
+let mediaDirectory;
+let catalog;
+let captionedClasses;
+
+before(async () => {
+  testDatabase = await createTestDatabase();
+  mediaDirectory = await mkdtemp(path.join(tmpdir(), 'leeway-starter-'));
+  await publishStarterLibrary({ database: testDatabase.database, mediaDirectory });
+  catalog = await readCatalog(testDatabase.database);
+
+  captionedClasses = [];
+  for (const videoClass of catalog.classes) {
+    const track = await readFile(path.join(mediaDirectory, videoClass.captionsPath), 'utf8');
+    captionedClasses.push({ ...videoClass, track, cues: webvtt.parse(track).cues });
+  }
+});
+
+after(async () => {
+  await testDatabase.drop();
+  await rm(mediaDirectory, { recursive: true });
+});
+
+test('the media directory holds exactly the files that the catalog refers to', async () => {
+  const expectedFileNames = [
+    ...catalog.coaches.map(({ photoUrl }) => path.basename(photoUrl)),
+    ...catalog.classes.flatMap(({ videoPath, thumbPath, captionsPath }) => [
+      videoPath,
+      thumbPath,
+      captionsPath,
+    ]),
+  ];
+
+  assert.deepEqual(new Set(await readdir(mediaDirectory)), new Set(expectedFileNames));
+});
+
+test('each of the 1,080 classes has its own caption track', () => {
+  assert.equal(new Set(captionedClasses.map(({ track }) => track)).size, 1080);
+});
+
+test('a caption track opens and closes with the lines of its situation', () => {
+  const { cues } = captionedClasses.find(({ id }) => id === 'bill-maya');
+
+  assert.equal(cues[0].text, 'You opened it. Lots of people put that off.');
+  assert.equal(
+    cues.at(-1).text,
+    'Note the due date. If the bill’s too much, you can ask to spread it.',
+  );
+});
+
+test('every caption track ends with its class', () => {
+  assert.deepEqual(
+    captionedClasses.filter(({ cues, durationSec }) => cues.at(-1).end !== durationSec),
+    [],
+  );
+});
+
+test('no caption needs a reading speed above 17 characters a second', () => {
+  const allCues = captionedClasses.flatMap(({ cues }) => cues);
+
+  assert.deepEqual(
+    allCues.filter(({ text, start, end }) => text.length > 17 * (end - start)),
+    [],
+  );
+});
+
+test('every caption track says when to stop or what to skip', () => {
+  for (const { track } of captionedClasses) {
+    assert.match(track, /\b(stop|skip)\b/i);
+  }
+});
+
+test('every panic class names the symptoms that need urgent help', () => {
+  for (const { track } of captionedClasses.filter(({ concerns }) => concerns.includes('panic'))) {
+    assert.match(track, /chest pain, fainting or severe breathlessness.+urgent/s);
+  }
+});
+
+test('a second publish gives phones nothing to download', async () => {
+  const { syncedAt } = catalog;
+
+  await publishStarterLibrary({ database: testDatabase.database, mediaDirectory });
+
+  assert.deepEqual(await readCatalog(testDatabase.database, syncedAt), {
+    coaches: [],
+    classes: [],
+    series: [],
+    syncedAt,
+  });
+});
