@@ -3,6 +3,7 @@ import { mkdtemp, readFile, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
+import { publishCatalog } from '@leeway/server/src/catalog/publishCatalog.js';
 import { readCatalog } from '@leeway/server/src/catalog/readCatalog.js';
 import { createTestDatabase } from '@leeway/server/tests/support/testDatabase.js';
 import webvtt from 'node-webvtt';
@@ -87,7 +88,7 @@ test('every panic class names the symptoms that need urgent help', () => {
 });
 
 test('a second publish gives phones nothing to download', async () => {
-  const { syncedAt } = catalog;
+  const { syncedAt } = await readCatalog(testDatabase.database);
 
   await publishStarterLibrary({ database: testDatabase.database, mediaDirectory });
 
@@ -97,4 +98,13 @@ test('a second publish gives phones nothing to download', async () => {
     series: [],
     syncedAt,
   });
+});
+
+test('a withdrawn class stays withdrawn when the library is published again', async () => {
+  const { database } = testDatabase;
+  await publishCatalog(database, { classes: [{ ...catalog.classes[0], isWithdrawn: true }] });
+
+  await publishStarterLibrary({ database, mediaDirectory });
+
+  assert.equal((await readCatalog(database)).classes[0].isWithdrawn, true);
 });

@@ -51,8 +51,10 @@ const RECORD_BUILDERS = { coaches: buildCoach, classes: buildClass, series: buil
 /** Returns the input of publishCatalog for the rows of readSpreadsheets. */
 export function buildCatalogRecords(rows) {
   const catalog = { coaches: [], classes: [], series: [] };
-  for (const { kind, values } of rows) {
-    catalog[kind].push(RECORD_BUILDERS[kind](values));
+  for (const { kind, values, keptRecord } of rows) {
+    catalog[kind].push(
+      keptRecord ? { ...keptRecord, isWithdrawn: values.withdrawn } : RECORD_BUILDERS[kind](values),
+    );
   }
   return catalog;
 }

@@ -4,13 +4,13 @@ import { after, beforeEach, test } from 'node:test';
 import { createPublishingFixture } from './publishingFixture.js';
 
 const fixture = await createPublishingFixture();
-const { publish, writeClasses, writeSeries, writeSourceFile } = fixture;
+const { publishContent, writeClasses, writeSeries, writeSourceFile } = fixture;
 
-beforeEach(fixture.reset);
-after(fixture.stop);
+beforeEach(fixture.resetContent);
+after(fixture.stopFixture);
 
 async function listProblemLocations() {
-  const { problems } = await publish().catch((error) => error);
+  const { problems } = await publishContent().catch((error) => error);
   return problems.map(({ fileName, rowNumber, column }) => [fileName, rowNumber, column]);
 }
 
@@ -40,7 +40,7 @@ test('one bad cell stops every row and file from being published', async () => {
   await writeClasses({}, { id: 'second', captions: 'missing.srt' });
 
   await assert.rejects(
-    publish(),
+    publishContent(),
     /classes.csv, row 3, column captions: "missing.srt" is not in the directory/,
   );
 
@@ -55,10 +55,10 @@ test('a repeated id is reported on its second row', async () => {
 });
 
 test('an id that differs from a published one only in case is refused', async () => {
-  await publish();
+  await publishContent();
   await writeClasses({ id: 'Reset' });
 
-  await assert.rejects(publish(), /"Reset" is published as "reset"/);
+  await assert.rejects(publishContent(), /"Reset" is published as "reset"/);
 });
 
 test('a class in a published series cannot be withdrawn', async () => {
@@ -71,7 +71,7 @@ test('a class in a published series cannot be withdrawn', async () => {
 test('a file outside the directory is refused', async () => {
   await writeClasses({ video: '../template/reset.mov' });
 
-  await assert.rejects(publish(), /is not in the directory/);
+  await assert.rejects(publishContent(), /is not in the directory/);
 });
 
 for (const encoding of ['latin1', 'utf16le']) {
@@ -82,7 +82,7 @@ for (const encoding of ['latin1', 'utf16le']) {
     );
 
     await assert.rejects(
-      publish(),
+      publishContent(),
       /coaches.csv: is not UTF-8 text. Use Save As, and choose "CSV UTF-8"/,
     );
   });
@@ -96,7 +96,7 @@ test('references to an unreadable spreadsheet are not reported as unknown', asyn
 
 test('a directory without spreadsheets is refused with their names', async () => {
   await assert.rejects(
-    publish({ directory: fixture.server.mediaDirectory }),
+    publishContent({ directory: fixture.server.mediaDirectory }),
     /no coaches.csv, classes.csv or series.csv/,
   );
 });

@@ -10,13 +10,13 @@ import { createPublishingFixture } from './publishingFixture.js';
 const COMMAND_PATH = path.join(import.meta.dirname, '../../src/commands/publishDirectory.js');
 
 const fixture = await createPublishingFixture();
-const { server, directory, publish, readCatalog, writeClasses } = fixture;
+const { server, directory, publishContent, readCatalog, writeClasses } = fixture;
 
-beforeEach(fixture.reset);
-after(fixture.stop);
+beforeEach(fixture.resetContent);
+after(fixture.stopFixture);
 
 async function publishAndReadClass() {
-  await publish();
+  await publishContent();
   return (await readCatalog()).classes[0];
 }
 
@@ -92,22 +92,22 @@ test('an image name may have a percent sign', async () => {
 });
 
 test('a series can refer to a coach and classes of an earlier publish', async () => {
-  await publish();
+  await publishContent();
   await rm(path.join(directory, 'coaches.csv'));
   await rm(path.join(directory, 'classes.csv'));
   await fixture.writeSeries('reset;A reset;'.repeat(4));
 
-  await publish();
+  await publishContent();
 
   const [{ coachId, classIds }] = (await readCatalog()).series;
   assert.deepEqual({ coachId, classIds }, { coachId: 'noor', classIds: Array(8).fill('reset') });
 });
 
 test('a row that is absent stays published', async () => {
-  await publish();
+  await publishContent();
   await writeClasses({ id: 'second' });
 
-  await publish();
+  await publishContent();
 
   assert.deepEqual(
     (await readCatalog()).classes.map(({ id }) => id),
@@ -115,11 +115,21 @@ test('a row that is absent stays published', async () => {
   );
 });
 
+test('a row with only id and withdrawn changes nothing else in the class', async () => {
+  const original = await publishAndReadClass();
+  await fixture.writeSourceFile(
+    'classes.csv',
+    'id,title,coach,technique,concerns,causes,video,free,withdrawn\nreset,,,,,,,,Yes',
+  );
+
+  assert.deepEqual(await publishAndReadClass(), { ...original, isWithdrawn: true });
+});
+
 test('publishing the same input twice gives phones nothing to download', async () => {
-  await publish();
+  await publishContent();
   const { syncedAt } = await readCatalog();
 
-  await publish();
+  await publishContent();
 
   assert.deepEqual(await readCatalog(syncedAt), { coaches: [], classes: [], series: [], syncedAt });
 });
@@ -145,7 +155,7 @@ test('a file deleted from the media directory is restored', async () => {
 test('a dry run stores no record and no media', async () => {
   await fixture.clearStoredMedia();
 
-  await publish({ isDryRun: true });
+  await publishContent({ isDryRun: true });
 
   assert.deepEqual((await readCatalog()).coaches, []);
   assert.deepEqual(await readdir(server.mediaDirectory), []);
@@ -173,7 +183,7 @@ test('the command says to install ffmpeg when new media needs it', async () => {
 });
 
 test('the command runs no ffmpeg for unchanged media', async () => {
-  await publish();
+  await publishContent();
   await writeClasses({ title: 'A new title' });
 
   const { stdout } = await runPublishCommand([directory], { PATH: directory });

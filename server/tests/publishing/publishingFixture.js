@@ -57,7 +57,7 @@ export async function createPublishingFixture() {
   }
 
   /** Empties the catalog and restores one coach and one class row. Stored media stays, for speed. */
-  async function reset() {
+  async function resetContent() {
     await database.query('TRUNCATE coaches, classes, series CASCADE');
     await rm(directory, { recursive: true, force: true });
     await cp(templateDirectory, directory, { recursive: true });
@@ -68,7 +68,7 @@ export async function createPublishingFixture() {
     await writeClasses({});
   }
 
-  async function stop() {
+  async function stopFixture() {
     await server.stop();
     await rm(rootDirectory, { recursive: true });
   }
@@ -79,10 +79,11 @@ export async function createPublishingFixture() {
     writeSourceFile,
     writeClasses,
     writeSeries,
-    publish: (options) => publishDirectory({ database, mediaDirectory, directory, ...options }),
+    publishContent: (options) =>
+      publishDirectory({ database, mediaDirectory, directory, ...options }),
     readCatalog: (updatedSince) => readCatalog(database, updatedSince),
     clearStoredMedia,
-    reset,
-    stop,
+    resetContent,
+    stopFixture,
   };
 }

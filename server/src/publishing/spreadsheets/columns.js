@@ -18,6 +18,9 @@ const WITHDRAWN_COLUMN = {
   isOptional: true,
 };
 
+/** These two alone withdraw or restore a published class or series. */
+export const WITHDRAWAL_COLUMNS = [ID_COLUMN, WITHDRAWN_COLUMN];
+
 function createChoiceListParser(labelsById) {
   return (text) => parseList(text, (item) => parseChoice(item, labelsById));
 }

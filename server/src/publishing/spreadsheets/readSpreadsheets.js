@@ -1,7 +1,8 @@
+import { isDeepStrictEqual } from 'node:util';
 import { CommandError } from '../../commands/runCommand.js';
 import { InputError, collectProblem } from '../problems.js';
 import { readTextFile } from '../sourceFiles.js';
-import { COLUMNS_BY_KIND } from './columns.js';
+import { COLUMNS_BY_KIND, WITHDRAWAL_COLUMNS } from './columns.js';
 import { createReferenceIndex } from './createReferenceIndex.js';
 import { parseTable } from './parseTable.js';
 
@@ -54,6 +55,13 @@ function findIdConflicts({ kind, fileName, rows }, storedCatalog) {
   return problems;
 }
 
+/** Returns the published record of a row that fills in only id and withdrawn. */
+function findRecordToKeep(cells, storedRecords) {
+  const filledNames = Object.keys(cells).filter((name) => cells[name] !== '');
+  if (!isDeepStrictEqual(filledNames, ['id', 'withdrawn'])) return undefined;
+  return storedRecords.find(({ id }) => id === cells.id);
+}
+
 function parseCell(text, column, context) {
   if (text !== '') return column.parse(text, context);
   if (column.emptyValue === undefined) throw new InputError('must not be empty.');
@@ -62,7 +70,7 @@ function parseCell(text, column, context) {
 
 /**
  * Reads the spreadsheets that are present. Returns { rows, problems, isComplete }.
- * A row is { kind, location, values }, where the value of a cell with a problem is undefined.
+ * A row is { kind, location, values, keptRecord }. A cell with a problem has the value undefined.
  * isComplete is false when a file or a row could not be split into cells.
  */
 export async function readSpreadsheets({ findFile, media, storedCatalog, onProgress }) {
@@ -88,15 +96,16 @@ export async function readSpreadsheets({ findFile, media, storedCatalog, onProgr
 
   const rows = [];
   for (const { kind, location, cells } of tableRows) {
+    const keptRecord = findRecordToKeep(cells, storedCatalog[kind]);
     const values = {};
-    for (const column of COLUMNS_BY_KIND[kind]) {
+    for (const column of keptRecord ? WITHDRAWAL_COLUMNS : COLUMNS_BY_KIND[kind]) {
       values[column.name] = await collectProblem(
         problems,
         { ...location, column: column.name },
         () => parseCell(cells[column.name], column, { coaches, classes, media, values }),
       );
     }
-    rows.push({ kind, location, values });
+    rows.push({ kind, location, values, keptRecord });
     onProgress({
       stage: 'Checking rows',
       completedCount: rows.length,
