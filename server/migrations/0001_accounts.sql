@@ -4,7 +4,7 @@ CREATE TABLE accounts (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   email text NOT NULL UNIQUE,
   created_at timestamptz NOT NULL,
-  -- Incremented by each check-in or session write. The paged lists use it as their cursor.
+  -- Advanced by each check-in or session write. The paged lists use it as their cursor.
   revision bigint NOT NULL DEFAULT 0
 );
 

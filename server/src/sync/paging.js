@@ -6,11 +6,13 @@ export const PAGE_SIZE = 1_000;
 export const ALL_RECORDS = { afterRevision: '0', limit: null };
 
 /**
- * A common table expression that increments the revision of the account in $1. Its row lock makes
+ * A common table expression that advances the revision of the account in $1. Its row lock makes
  * the account's writes commit in revision order, so a cursor never passes an uncommitted record.
+ * Following the clock keeps new revisions above the phones' cursors after a backup is restored.
  */
 export const NEXT_REVISION_SQL = `next_revision AS (
-  UPDATE accounts SET revision = revision + 1 WHERE id = $1 RETURNING revision
+  UPDATE accounts SET revision = greatest(revision + 1, extract(epoch FROM now()) * 1000)
+  WHERE id = $1 RETURNING revision
 )`;
 
 const pageQuerySchema = z.object({

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { lockAccount } from '../../src/account/queries.js';
 import { publishCatalog } from '../../src/catalog/publishCatalog.js';
+import { createDatabase } from '../../src/database/createDatabase.js';
+import { isDatabaseUnavailable } from '../../src/database/databaseErrors.js';
 import { runInTransaction } from '../../src/database/transaction.js';
 import { buildCatalog, buildCheckIn, buildSeriesProgress } from '../support/builders.js';
 import { startTcpProxy } from '../support/tcpProxy.js';
@@ -101,4 +103,11 @@ test('a catalog read that failed is not served from the cache', async () => {
   });
 
   assert.equal((await api.get('/catalog')).body.classes.length, 10);
+});
+
+test('a query that exceeds query_timeout counts as an unavailable database', async (t) => {
+  const pool = createDatabase(url, server.logger, { query_timeout: 10 });
+  t.after(() => pool.end());
+
+  await assert.rejects(pool.query('SELECT pg_sleep(30)'), isDatabaseUnavailable);
 });

@@ -165,6 +165,18 @@ test('a cursor read while a write is uncommitted misses neither it nor a later w
   assert.deepEqual(items, [slowCheckIn, laterCheckIn]);
 });
 
+test('a cursor from before a backup was restored still yields later writes', async () => {
+  const member = await server.signIn();
+  await member.api.post('/check-ins').send(buildCheckIn());
+  const { cursor } = await getPage(member, '/check-ins');
+  await server.database.query('DELETE FROM check_ins; UPDATE accounts SET revision = 0');
+  const checkIn = buildCheckIn();
+
+  await member.api.post('/check-ins').send(checkIn);
+
+  assert.deepEqual((await getPage(member, '/check-ins', cursor)).items, [checkIn]);
+});
+
 test('POST /sessions accepts a queued Session for a withdrawn class', async () => {
   const member = await server.signIn();
   await publishCatalog(server.database, {
