@@ -15,6 +15,8 @@ import { Touchable } from '../../../components/Touchable';
 import { selectHasEntitlement } from '../../../store/entitlement/selectors';
 import { selectFeaturedSeries } from '../../../store/seriesProgress/selectors';
 import { createStylesHook } from '../../../theme/createStylesHook';
+import { CONCERN_APPEARANCE } from '../../../theme/taxonomyAppearance';
+import { selectMainConcern } from '../selectors';
 import { getSeriesAccessibilityLabel } from '../seriesLabels';
 import { useSeriesActions } from '../useSeriesActions';
 import { SeriesHeading } from './SeriesHeading';
@@ -28,6 +30,7 @@ export function ContinueSeriesCard() {
 function FeaturedSeries({ series, progress, isSuggestion, isDoneToday }) {
   const styles = useStyles();
   const isLocked = !useSelector(selectHasEntitlement);
+  const concern = useSelector((state) => selectMainConcern(state, series));
   const { openSeries, playDay } = useSeriesActions(series);
   const nextDayNumber = getNextSeriesDay(series, progress);
   const canContinue = !isSuggestion && !isLocked && nextDayNumber !== null;
@@ -41,7 +44,7 @@ function FeaturedSeries({ series, progress, isSuggestion, isDoneToday }) {
           onPress={openSeries}
           style={styles.group}
         >
-          <SeriesHeading series={series}>
+          <SeriesHeading series={series} artwork={<IconTile {...CONCERN_APPEARANCE[concern]} />}>
             <IconTile
               icon={isLocked ? Lock : ChevronRight}
               tone={isLocked ? 'accent' : 'primary'}

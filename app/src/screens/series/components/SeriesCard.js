@@ -31,7 +31,7 @@ export function SeriesCard({ series, style }) {
         {isLocked && <Badge icon={Lock} isOnMedia />}
       </SeriesArtwork>
       <View style={styles.content}>
-        <SeriesHeading series={series} hasIcon={false} />
+        <SeriesHeading series={series} />
         <SeriesProgressBar series={series} progress={progress} />
       </View>
     </Card>

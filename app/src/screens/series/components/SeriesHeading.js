@@ -3,15 +3,13 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { AppText } from '../../../components/AppText';
-import { IconTile } from '../../../components/IconTile';
 import { selectCoachById } from '../../../store/catalog/selectors';
 import { createStylesHook } from '../../../theme/createStylesHook';
-import { CONCERN_APPEARANCE } from '../../../theme/taxonomyAppearance';
 import { useLargeText } from '../../../theme/useLargeText';
 import { selectMainConcern } from '../selectors';
 
-/** The series' title, main concern and coach. children follow at the end of the row. */
-export function SeriesHeading({ series, hasIcon = true, children }) {
+/** The series' title, main concern and coach, in a row between artwork and children. */
+export function SeriesHeading({ series, artwork, children }) {
   const styles = useStyles();
   const isTextLarge = useLargeText();
   const concern = useSelector((state) => selectMainConcern(state, series));
@@ -19,7 +17,7 @@ export function SeriesHeading({ series, hasIcon = true, children }) {
 
   return (
     <View style={styles.row}>
-      {hasIcon && !isTextLarge && <IconTile {...CONCERN_APPEARANCE[concern]} />}
+      {!isTextLarge && artwork}
       <View style={styles.text}>
         <AppText variant="title">{series.title}</AppText>
         <AppText variant="caption" color="textSecondary">

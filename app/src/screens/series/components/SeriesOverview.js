@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { createStylesHook } from '../../../theme/createStylesHook';
@@ -11,28 +9,17 @@ export function SeriesOverview({ series, progress }) {
   const styles = useStyles();
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.banner}>
-        <SeriesArtwork series={series} style={styles.artwork} />
-      </View>
-      <View style={styles.content}>
-        <SeriesHeading series={series} />
-        {series.description ? <AppText>{series.description}</AppText> : null}
-        <SeriesProgressBar series={series} progress={progress} />
-      </View>
+    <Card>
+      <SeriesHeading
+        series={series}
+        artwork={<SeriesArtwork series={series} style={styles.artwork} />}
+      />
+      {series.description ? <AppText>{series.description}</AppText> : null}
+      <SeriesProgressBar series={series} progress={progress} />
     </Card>
   );
 }
 
 const useStyles = createStylesHook(({ radius, spacing }) => ({
-  card: { gap: 0, padding: 0 },
-  banner: {
-    aspectRatio: 2,
-    overflow: 'hidden',
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
-  },
-  // Thumbnails are square with their subject above the middle, which a centred crop would cut.
-  artwork: { width: '100%', aspectRatio: 1, marginTop: '-10%' },
-  content: { gap: spacing.md, padding: spacing.lg },
+  artwork: { width: 104, height: 104, marginRight: spacing.xs, borderRadius: radius.card },
 }));
