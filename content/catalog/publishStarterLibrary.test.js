@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
 import { publishCatalog } from '@leeway/server/src/catalog/publishCatalog.js';
-import { readCatalog } from '@leeway/server/src/catalog/readCatalog.js';
+import { getCatalogUpdatedAt, listCatalogRecords } from '@leeway/server/src/catalog/queries.js';
 import { createTestDatabase } from '@leeway/server/tests/support/testDatabase.js';
 import webvtt from 'node-webvtt';
 import { publishStarterLibrary } from './publishStarterLibrary.js';
@@ -18,7 +18,7 @@ before(async () => {
   testDatabase = await createTestDatabase();
   mediaDirectory = await mkdtemp(path.join(tmpdir(), 'leeway-starter-'));
   await publishStarterLibrary({ database: testDatabase.database, mediaDirectory });
-  catalog = await readCatalog(testDatabase.database);
+  catalog = await listCatalogRecords(testDatabase.database);
 
   captionedClasses = [];
   for (const videoClass of catalog.classes) {
@@ -88,15 +88,14 @@ test('every panic class names the symptoms that need urgent help', () => {
 });
 
 test('a second publish gives phones nothing to download', async () => {
-  const { syncedAt } = await readCatalog(testDatabase.database);
+  const syncedAt = await getCatalogUpdatedAt(testDatabase.database);
 
   await publishStarterLibrary({ database: testDatabase.database, mediaDirectory });
 
-  assert.deepEqual(await readCatalog(testDatabase.database, syncedAt), {
+  assert.deepEqual(await listCatalogRecords(testDatabase.database, syncedAt), {
     coaches: [],
     classes: [],
     series: [],
-    syncedAt,
   });
 });
 
@@ -106,5 +105,5 @@ test('a withdrawn class stays withdrawn when the library is published again', as
 
   await publishStarterLibrary({ database, mediaDirectory });
 
-  assert.equal((await readCatalog(database)).classes[0].isWithdrawn, true);
+  assert.equal((await listCatalogRecords(database)).classes[0].isWithdrawn, true);
 });

@@ -1,7 +1,6 @@
 import { cp, mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { readCatalog } from '../../src/catalog/readCatalog.js';
 import { publishDirectory } from '../../src/publishing/publishDirectory.js';
 import { startTestServer } from '../support/testServer.js';
 import { generateMedia, getVideoInputOptions } from './mediaFixtures.js';
@@ -23,6 +22,7 @@ const DEFAULT_CLASS_CELLS = {
 /** Starts a server, and returns functions that edit and publish a content directory. */
 export async function createPublishingFixture() {
   const server = await startTestServer();
+  const member = await server.signIn();
   const { database, mediaDirectory } = server;
   const rootDirectory = await mkdtemp(path.join(tmpdir(), 'leeway-publishing-'));
   const templateDirectory = path.join(rootDirectory, 'template');
@@ -51,6 +51,11 @@ export async function createPublishingFixture() {
     );
   }
 
+  async function readCatalog(updatedSince) {
+    const { body } = await member.api.get('/catalog').query({ updatedSince }).expect(200);
+    return body;
+  }
+
   async function clearStoredMedia() {
     await rm(mediaDirectory, { recursive: true });
     await mkdir(mediaDirectory);
@@ -59,6 +64,8 @@ export async function createPublishingFixture() {
   /** Empties the catalog and restores one coach and one class row. Stored media stays, for speed. */
   async function resetContent() {
     await database.query('TRUNCATE coaches, classes, series CASCADE');
+    // The server caches the catalog until this timestamp changes.
+    await database.query("UPDATE catalog_state SET updated_at = updated_at + interval '1 ms'");
     await rm(directory, { recursive: true, force: true });
     await cp(templateDirectory, directory, { recursive: true });
     await writeSourceFile(
@@ -81,7 +88,7 @@ export async function createPublishingFixture() {
     writeSeries,
     publishContent: (options) =>
       publishDirectory({ database, mediaDirectory, directory, ...options }),
-    readCatalog: (updatedSince) => readCatalog(database, updatedSince),
+    readCatalog,
     clearStoredMedia,
     resetContent,
     stopFixture,
