@@ -73,7 +73,7 @@ export function createPlayBilling(billingClient) {
     }
   }
 
-  async function purchase(productId) {
+  async function purchaseProduct(productId) {
     // Play treats the two plans as unrelated products, and would bill both.
     const existingPurchases = await queryPurchases();
     if (existingPurchases.some(isPaid)) {
@@ -103,7 +103,7 @@ export function createPlayBilling(billingClient) {
   }
 
   return {
-    purchase,
+    purchase: purchaseProduct,
     getEntitlement,
     restore: getEntitlement,
 
