@@ -54,7 +54,7 @@ export async function startDevServer({
   });
   let httpServer;
 
-  async function stop() {
+  async function stopServer() {
     await httpServer?.stop({ timeoutMs: 0 });
     mailer.close();
     await Promise.all([inbox.stop(), database.end()]);
@@ -73,9 +73,9 @@ export async function startDevServer({
     });
     httpServer = await startHttpServer(createDevApp(productionApp, inbox), { host, port });
   } catch (error) {
-    await stop();
+    await stopServer();
     throw error;
   }
 
-  return { url: `http://127.0.0.1:${httpServer.port}`, database, inbox, stop };
+  return { url: `http://127.0.0.1:${httpServer.port}`, database, inbox, stop: stopServer };
 }

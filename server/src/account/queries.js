@@ -20,7 +20,7 @@ export async function lockAccount(client, accountId) {
   await client.query('SELECT FROM accounts WHERE id = $1 FOR NO KEY UPDATE', [accountId]);
 }
 
-/** Every table with member data references accounts with ON DELETE CASCADE. */
+/** Cascades to every table with member data. Returns false when email has no account. */
 export async function deleteAccountByEmail(database, email) {
   const { rowCount } = await database.query('DELETE FROM accounts WHERE email = $1', [email]);
   return rowCount > 0;

@@ -10,7 +10,7 @@ export async function purgeExpiredRows(database, now) {
   ]);
 }
 
-/** Purges now and then hourly, and returns a function that stops it. Any instance may run it. */
+/** Purges now and then hourly, and returns a function that stops it. Every instance runs it. */
 export function startPurging({ database, clock, logger }) {
   async function runPurge() {
     try {

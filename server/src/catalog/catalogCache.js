@@ -5,14 +5,14 @@ import { getCatalogUpdatedAt, listCatalogRecords } from './queries.js';
 
 const MAX_ENTRY_COUNT = 16;
 
-const compress = promisify(gzip);
+const gzipText = promisify(gzip);
 
 async function buildGzippedCatalog(database, updatedSince) {
   const catalog = await runInSnapshot(database, async (client) => ({
     ...(await listCatalogRecords(client, updatedSince)),
     syncedAt: await getCatalogUpdatedAt(client),
   }));
-  return compress(JSON.stringify(catalog));
+  return gzipText(JSON.stringify(catalog));
 }
 
 /**

@@ -5,14 +5,14 @@ import { createCatalogCache } from './catalogCache.js';
 import { getCatalogUpdatedAt } from './queries.js';
 import { catalogQuerySchema } from './schemas.js';
 
-const decompress = promisify(gunzip);
+const gunzipBuffer = promisify(gunzip);
 
 async function sendGzippedJson(request, response, gzippedBody) {
   response.type('json').vary('Accept-Encoding');
   if (request.acceptsEncodings('gzip')) {
     response.set('Content-Encoding', 'gzip').send(gzippedBody);
   } else {
-    response.send(await decompress(gzippedBody));
+    response.send(await gunzipBuffer(gzippedBody));
   }
 }
 

@@ -17,7 +17,7 @@ export async function startHttpServer(app, { host, port }) {
     throw new CommandError(`Cannot listen on port ${port}: ${cause}. Set PORT to another port.`);
   }
 
-  async function stop({ timeoutMs = SHUTDOWN_TIMEOUT_MS } = {}) {
+  async function stopServer({ timeoutMs = SHUTDOWN_TIMEOUT_MS } = {}) {
     // close() ends only the connections that are idle at that moment.
     const idleTimer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
     const deadlineTimer = setTimeout(() => server.closeAllConnections(), timeoutMs);
@@ -26,5 +26,5 @@ export async function startHttpServer(app, { host, port }) {
     clearTimeout(deadlineTimer);
   }
 
-  return { port: server.address().port, stop };
+  return { port: server.address().port, stop: stopServer };
 }

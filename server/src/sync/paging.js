@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const PAGE_SIZE = 1_000;
+const PAGE_SIZE = 1_000;
 
 /** The range that selects an account's whole history. PostgreSQL reads LIMIT NULL as no limit. */
 export const ALL_RECORDS = { afterRevision: '0', limit: null };

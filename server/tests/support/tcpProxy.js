@@ -30,12 +30,12 @@ export async function startTcpProxy(targetUrl) {
     isAvailable = true;
   }
 
-  function stop() {
+  function stopProxy() {
     startOutage();
     server.close();
   }
 
   const url = new URL(targetUrl);
   url.host = `127.0.0.1:${server.address().port}`;
-  return { url: url.href, startOutage, endOutage, stop };
+  return { url: url.href, startOutage, endOutage, stop: stopProxy };
 }

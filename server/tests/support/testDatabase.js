@@ -8,10 +8,10 @@ export async function createTestDatabase() {
   const database = createDatabase(temporaryDatabase.url);
   await migrateDatabase(database);
 
-  async function drop() {
+  async function dropDatabase() {
     await database.end();
     await temporaryDatabase.drop();
   }
 
-  return { database, url: temporaryDatabase.url, drop };
+  return { database, url: temporaryDatabase.url, drop: dropDatabase };
 }

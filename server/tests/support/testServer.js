@@ -79,11 +79,17 @@ export async function startTestServer(overrides = {}) {
   };
   const server = await startDevServer(options);
 
-  async function stop() {
+  async function stopServer() {
     await server.stop();
     await temporaryDatabase?.drop();
     await rm(mediaDirectory, { recursive: true });
   }
 
-  return { ...options, ...server, ...createTestClient(server.url, server.inbox), logLines, stop };
+  return {
+    ...options,
+    ...server,
+    ...createTestClient(server.url, server.inbox),
+    logLines,
+    stop: stopServer,
+  };
 }
