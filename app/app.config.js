@@ -51,7 +51,7 @@ module.exports = {
       'expo-splash-screen',
       {
         image: `${ASSET_DIRECTORY}/splash-icon.png`,
-        imageWidth: 160,
+        imageWidth: 220,
         backgroundColor: BRAND_COLOR,
       },
     ],

@@ -34,7 +34,7 @@ export function buildPrivacySections({ operatorName, operatorContact }) {
     {
       heading: 'Who else is involved',
       paragraphs: [
-        'The app contacts only our server and your phone’s own platform, Apple or Google. They take subscription payments and receive a random account number with each purchase. Our server asks them whether the purchase is valid. Apple also issues an iPhone’s notification token.',
+        'The app contacts only our server and your phone’s own platform, Apple or Google. They take subscription payments, and our server asks them whether a purchase is valid. Apple also issues an iPhone’s notification token.',
         'The companies that host our server and deliver our videos and mail handle data only on our behalf.',
         'Recommendations and reminders are worked out on your phone. A reminder never names your concerns on the lock screen.',
       ],

@@ -48,6 +48,7 @@ export const handler = createEmitterModule('ExpoNotificationsHandlerModule', {
 });
 
 Object.assign(globalThis.expo.modules, {
+  ExpoNotificationChannelGroupManager: {},
   ExpoNotificationChannelManager: channelManager,
   ExpoNotificationPermissionsModule: permissions,
   ExpoNotificationPresenter: presenter,

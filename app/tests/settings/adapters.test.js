@@ -9,6 +9,15 @@ import { TimePicker } from '../../src/adapters/TimePicker';
 const mockOpenAndroidDialog = jest.fn();
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker',
+  () => ({}),
+);
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
+  () => ({}),
+);
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({
   open: (options) => mockOpenAndroidDialog(options),
   dismiss: async () => true,
