@@ -1,6 +1,8 @@
+export { orderForBrowsing } from './orderForBrowsing.js';
 export {
   EMPTY_SEARCH_CRITERIA,
   buildSearchIndex,
   hasSearchCriteria,
+  isLabelSuggested,
   searchClasses,
 } from './search.js';

@@ -11,7 +11,7 @@ export function orderForBrowsing(classes) {
   for (let index = 1; index < ordered.length; index += 1) {
     const preceding = ordered.slice(Math.max(0, index - VISIBLE_CARD_COUNT + 1), index);
     const candidates = ordered.slice(index, index + MAX_CANDIDATE_COUNT);
-    const offset = candidates.findIndex((candidate) => isDistinctFrom(candidate, preceding));
+    const offset = findDistinctIndex(candidates, preceding);
     if (offset > 0) {
       ordered[index + offset] = ordered[index];
       ordered[index] = candidates[offset];
@@ -28,14 +28,20 @@ function scatterClasses(classes) {
     .map(({ videoClass }) => videoClass);
 }
 
-function isDistinctFrom(candidate, precedingClasses) {
+/** Returns the index of the first candidate that differs in every way, else in its media, else -1. */
+function findDistinctIndex(candidates, precedingClasses) {
   const previous = precedingClasses.at(-1);
-  return (
-    candidate.coachId !== previous.coachId &&
-    candidate.technique !== previous.technique &&
-    precedingClasses.every(
-      ({ thumbPath, videoPath }) =>
-        thumbPath !== candidate.thumbPath && videoPath !== candidate.videoPath,
-    )
+  const index = candidates.findIndex(
+    (candidate) =>
+      candidate.coachId !== previous.coachId &&
+      candidate.technique !== previous.technique &&
+      precedingClasses.every((preceding) => hasDistinctMedia(candidate, preceding)),
   );
+  return index >= 0
+    ? index
+    : candidates.findIndex((candidate) => hasDistinctMedia(candidate, previous));
+}
+
+function hasDistinctMedia(first, second) {
+  return first.thumbPath !== second.thumbPath && first.videoPath !== second.videoPath;
 }

@@ -1,6 +1,8 @@
 import { normalizeSearchText } from './normalizeSearchText.js';
 import { orderForBrowsing } from './orderForBrowsing.js';
 
+const MIN_SUGGESTION_QUERY_LENGTH = 3;
+
 export const EMPTY_SEARCH_CRITERIA = {
   query: '',
   concern: null,
@@ -13,6 +15,15 @@ export const EMPTY_SEARCH_CRITERIA = {
 
 export function hasSearchCriteria(criteria) {
   return Object.values(criteria).some(Boolean);
+}
+
+/** Returns true when query is long enough and matches label from the start of one of its words. */
+export function isLabelSuggested(label, query) {
+  const normalizedQuery = normalizeSearchText(query);
+  return (
+    normalizedQuery.length >= MIN_SUGGESTION_QUERY_LENGTH &&
+    ` ${normalizeSearchText(label)}`.includes(` ${normalizedQuery}`)
+  );
 }
 
 /** Does the work that depends only on the catalog, so that a keystroke is a single scan. */

@@ -5,6 +5,7 @@ import {
   EMPTY_SEARCH_CRITERIA,
   buildSearchIndex,
   hasSearchCriteria,
+  isLabelSuggested,
   searchClasses,
 } from './search.js';
 
@@ -92,6 +93,17 @@ test('empty criteria return every class that is not withdrawn', () => {
 
   assert.deepEqual(findClassIds(classes, EMPTY_SEARCH_CRITERIA), ['a', 'c']);
 });
+
+for (const [query, expected] of [
+  ['SLE', true],
+  ['poor sl', true],
+  ['sl', false],
+  ['eep', false],
+]) {
+  test(`isLabelSuggested is ${expected} for "Poor sleep" and the query "${query}"`, () => {
+    assert.equal(isLabelSuggested('Poor sleep', query), expected);
+  });
+}
 
 test('hasSearchCriteria is true only when a query or filter is set', () => {
   assert.equal(hasSearchCriteria(EMPTY_SEARCH_CRITERIA), false);

@@ -50,7 +50,11 @@ export function Button({
 const useStyles = createStylesHook(({ colors, minTargetSize, radius, shadow, spacing }) => ({
   button: { borderRadius: radius.control },
   primary: shadow.button,
-  secondary: { backgroundColor: colors.surfaceMuted, borderWidth: 1, borderColor: colors.divider },
+  secondary: {
+    backgroundColor: colors.surfaceMuted,
+    borderWidth: 1,
+    borderColor: colors.buttonBorder,
+  },
   destructive: { backgroundColor: colors.destructive },
   onPrimary: { borderWidth: 1, borderColor: colors.onPrimaryTrack },
   content: {

@@ -44,7 +44,7 @@ export function Chip({
 }
 
 const useStyles = createStylesHook(({ colors, minTargetSize, radius, spacing }) => ({
-  target: { justifyContent: 'center', minHeight: minTargetSize },
+  target: { justifyContent: 'center', maxWidth: '100%', minHeight: minTargetSize },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -59,6 +59,6 @@ const useStyles = createStylesHook(({ colors, minTargetSize, radius, spacing }) 
     backgroundColor: colors.surfaceMuted,
     boxShadow: `0px 0px 0px 1px ${colors.divider}`,
   },
-  pillWithIcon: { paddingHorizontal: spacing.lg },
+  pillWithIcon: { paddingHorizontal: spacing.md },
   label: { flexShrink: 1 },
 }));

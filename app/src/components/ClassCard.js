@@ -40,13 +40,18 @@ export function ClassCard({
           </View>
         </Thumbnail>
         <View style={styles.details}>
-          <AppText variant="bodyStrong" numberOfLines={3} style={styles.title}>
+          <AppText variant="bodyStrong" numberOfLines={4} style={styles.title}>
             {title}
           </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-            {coachName}
-          </AppText>
-          <Badge label={TECHNIQUE_LABELS[technique]} tone={TECHNIQUE_APPEARANCE[technique].tone} />
+          <View style={styles.footer}>
+            <Badge
+              label={TECHNIQUE_LABELS[technique]}
+              tone={TECHNIQUE_APPEARANCE[technique].tone}
+            />
+            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+              {coachName}
+            </AppText>
+          </View>
         </View>
       </Touchable>
       {/* A sibling of the card: a screen reader cannot focus a button nested in another. */}
@@ -85,8 +90,15 @@ const useStyles = createStylesHook(({ colors, radius, shadow, spacing }) => ({
     borderTopRightRadius: radius.panel,
   },
   artworkBadges: { flexDirection: 'row', justifyContent: 'space-between' },
-  details: { flexGrow: 1, gap: spacing.xs, padding: spacing.md },
+  details: { flexGrow: 1, gap: spacing.sm, padding: spacing.md },
   title: { flexGrow: 1 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 2,
+  },
   heartTarget: { position: 'absolute', top: 0, right: 0, padding: spacing.sm },
   heart: { padding: spacing.sm, borderRadius: radius.pill, backgroundColor: colors.mediaScrim },
 }));

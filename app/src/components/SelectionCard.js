@@ -4,7 +4,7 @@ import { SelectionFrame } from './SelectionFrame';
 
 export function SelectionCard({ title, icon, tone, isSelected, ...frameProps }) {
   return (
-    <SelectionFrame accessibilityLabel={title} tone={tone} isSelected={isSelected} {...frameProps}>
+    <SelectionFrame accessibilityLabel={title} isSelected={isSelected} {...frameProps}>
       <IconTile icon={icon} tone={tone} size={56} isOnTint={isSelected} />
       <AppText variant="button">{title}</AppText>
     </SelectionFrame>

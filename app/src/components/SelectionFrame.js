@@ -1,41 +1,24 @@
 import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 
-import { getToneColors } from '../theme/colors';
 import { createStylesHook } from '../theme/createStylesHook';
 import { useTheme } from '../theme/useTheme';
 import { Touchable } from './Touchable';
 
 /** A card that is a checkbox by default; pass accessibilityRole="radio" for a single choice. */
-export function SelectionFrame({
-  tone = 'primary',
-  isSelected,
-  style,
-  children,
-  ...touchableProps
-}) {
+export function SelectionFrame({ isSelected, style, children, ...touchableProps }) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const { foreground, background } = getToneColors(colors, tone);
 
   return (
     <Touchable
       accessibilityRole="checkbox"
       aria-checked={isSelected}
-      style={[
-        styles.frame,
-        isSelected && { borderColor: foreground, backgroundColor: background },
-        style,
-      ]}
+      style={[styles.frame, isSelected && styles.selectedFrame, style]}
       {...touchableProps}
     >
       {children}
-      <View
-        style={[
-          styles.indicator,
-          isSelected && { borderColor: foreground, backgroundColor: foreground },
-        ]}
-      >
+      <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
         {isSelected && <Check size={14} color={colors.surface} strokeWidth={3.5} />}
       </View>
     </Touchable>
@@ -53,6 +36,7 @@ const useStyles = createStylesHook(({ colors, radius, shadow, spacing }) => ({
     backgroundColor: colors.surface,
     ...shadow.card,
   },
+  selectedFrame: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
   indicator: {
     position: 'absolute',
     top: spacing.md,
@@ -65,4 +49,5 @@ const useStyles = createStylesHook(({ colors, radius, shadow, spacing }) => ({
     borderColor: colors.controlBorder,
     borderRadius: radius.pill,
   },
+  selectedIndicator: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

@@ -41,7 +41,7 @@ export function EmailEntryScreen({ navigation }) {
   return (
     <Screen title="Sign in" onBack={navigation.goBack}>
       <ScreenIntro title="What’s your email?">
-        We’ll send you a code, so there’s no password. New here? This creates your free account.
+        We’ll send you a sign-in code. If you’re new, this creates your free account.
       </ScreenIntro>
       <Card>
         <TextField

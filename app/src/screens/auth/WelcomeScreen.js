@@ -27,7 +27,7 @@ export function WelcomeScreen({ navigation }) {
         {isSignInExpired && (
           <Notice
             title="Your sign-in has expired"
-            message="Sign in again to carry on. Nothing has been lost."
+            message="Sign in again to pick up where you left off."
           />
         )}
         <Button label="Sign in" onPress={() => navigation.navigate('EmailEntry')} />
@@ -65,7 +65,7 @@ const useStyles = createStylesHook(({ colors, spacing }) => ({
     paddingVertical: spacing.sm,
     backgroundColor: colors.background,
   },
-  legal: { marginTop: spacing.xs },
+  legal: { alignSelf: 'center', maxWidth: 300, marginTop: spacing.xs },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,28 +1,36 @@
-import { searchClasses } from '@leeway/domain';
+import { orderForBrowsing } from '@leeway/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import { secondsInMinute } from 'date-fns/constants';
 
-import { selectClassesById, selectPublishedSeries } from '../../store/catalog/selectors';
+import {
+  selectClassesById,
+  selectPublishedClasses,
+  selectPublishedSeries,
+} from '../../store/catalog/selectors';
 import { selectProfile } from '../../store/profile/selectors';
 import { selectSessions } from '../../store/sessions/selectors';
-import { selectSearchIndex } from '../explore/selectors';
 
 const selectCoachId = (state) => selectProfile(state)?.coachId;
 const selectConcerns = (state) => selectProfile(state)?.concerns;
 
-/** Selects the chosen coach's classes, with those for the member's concerns first. */
+/** Returns the classes for one of concerns first, then the others. */
+function orderByConcerns(classes, concerns) {
+  const isRelevant = (videoClass) => videoClass.concerns.some((id) => concerns.includes(id));
+  return [
+    ...orderForBrowsing(classes.filter(isRelevant)),
+    ...orderForBrowsing(classes.filter((videoClass) => !isRelevant(videoClass))),
+  ];
+}
+
 export const selectCoachClasses = createSelector(
-  [selectSearchIndex, selectCoachId, selectConcerns],
-  (searchIndex, coachId, concerns = []) => {
-    const isRelevant = (videoClass) => videoClass.concerns.some((id) => concerns.includes(id));
-    const classes = searchClasses(searchIndex, { coachId });
-    const orderedClasses = [
-      ...classes.filter(isRelevant),
-      ...classes.filter((videoClass) => !isRelevant(videoClass)),
-    ];
+  [selectPublishedClasses, selectCoachId, selectConcerns],
+  (allClasses, coachId, concerns) => {
+    const classes = allClasses.filter((videoClass) => videoClass.coachId === coachId);
+    const freeClasses = classes.filter(({ isFree }) => isFree);
+    const paidClasses = classes.filter(({ isFree }) => !isFree);
     return {
-      freeClasses: orderedClasses.filter(({ isFree }) => isFree),
-      paidClasses: orderedClasses.filter(({ isFree }) => !isFree),
+      freeClasses: orderByConcerns(freeClasses, concerns),
+      paidClasses: orderByConcerns(paidClasses, concerns),
     };
   },
 );

@@ -19,12 +19,11 @@ export function ExploreScreen() {
   const [criteria, setCriteria] = useState(EMPTY_SEARCH_CRITERIA);
   // Mounting new cards is deferred so that it never delays the next keystroke.
   const deferredCriteria = useDeferredValue(criteria);
-  const clearCriteria = useCallback(() => setCriteria(EMPTY_SEARCH_CRITERIA), []);
   const { query, isFavouritesOnly } = criteria;
 
-  function changeCriteria(changes) {
+  const changeCriteria = useCallback((changes) => {
     setCriteria((previousCriteria) => ({ ...previousCriteria, ...changes }));
-  }
+  }, []);
 
   const favouritesToggle = (
     <IconButton
@@ -59,7 +58,7 @@ export function ExploreScreen() {
         />
         <FilterBar criteria={criteria} onChange={changeCriteria} />
       </View>
-      <SearchResults criteria={deferredCriteria} onClear={clearCriteria} />
+      <SearchResults criteria={deferredCriteria} onChange={changeCriteria} />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { Button } from '../../components/Button';
@@ -16,7 +16,7 @@ import { CoachPicker } from '../coach/components/CoachPicker';
 const STEPS = [
   {
     field: 'concerns',
-    title: 'What would you like help with?',
+    title: 'What can we help with?',
     hint: 'Choose at least one. You can change these later.',
     Picker: ConcernPicker,
     isValid: (concerns) => concerns.length > 0,
@@ -24,7 +24,7 @@ const STEPS = [
   {
     field: 'causes',
     title: 'What’s behind it?',
-    hint: 'Choose any that fit, or just continue if you’re not sure.',
+    hint: 'Choose any that fit. Not sure? Just continue.',
     Picker: CausePicker,
     isValid: () => true,
   },
@@ -48,7 +48,7 @@ export function OnboardingScreen() {
   useAnnouncement(`${stepLabel}. ${title}`);
 
   useEffect(() => {
-    if (stepIndex === 0) {
+    if (Platform.OS !== 'android' || stepIndex === 0) {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

@@ -1,13 +1,16 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
 
+import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { createStylesHook } from '../../../theme/createStylesHook';
 
 // A new code replaces the last, so an immediate resend would invalidate an email in transit.
 const COOLDOWN_SEC = 30;
 
-/** Disabled for COOLDOWN_SEC after mounting. Change its key to restart the cooldown. */
+/** Shows a countdown for COOLDOWN_SEC after mounting. Change its key to restart it. */
 export function ResendButton({ isLoading, onPress }) {
+  const styles = useStyles();
   const [remainingSec, setRemainingSec] = useState(COOLDOWN_SEC);
 
   useEffect(() => {
@@ -23,13 +26,16 @@ export function ResendButton({ isLoading, onPress }) {
     return () => clearInterval(intervalId);
   }, []);
 
-  return (
-    <Button
-      label={remainingSec > 0 ? `Send a new code in ${remainingSec} sec` : 'Send a new code'}
-      variant="text"
-      disabled={remainingSec > 0}
-      isLoading={isLoading}
-      onPress={onPress}
-    />
-  );
+  if (remainingSec > 0) {
+    return (
+      <AppText color="textSecondary" align="center" style={styles.countdown}>
+        Send a new code in {remainingSec} sec
+      </AppText>
+    );
+  }
+  return <Button label="Send a new code" variant="text" isLoading={isLoading} onPress={onPress} />;
 }
+
+const useStyles = createStylesHook(({ minTargetSize, typography }) => ({
+  countdown: { paddingVertical: (minTargetSize - typography.body.lineHeight) / 2 },
+}));

@@ -1,5 +1,4 @@
 import { isClassPlayable } from '@leeway/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { SectionList, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -13,8 +12,8 @@ import { getMediaUrl } from '../../../services/mediaUrls';
 import { useServices } from '../../../services/ServicesContext';
 import { selectHasEntitlement } from '../../../store/entitlement/selectors';
 import { createStylesHook } from '../../../theme/createStylesHook';
+import { SeriesCard } from '../../series/components/SeriesCard';
 import { selectCoachClasses, selectCoachSeries } from '../selectors';
-import { CoachSeriesRow } from './CoachSeriesRow';
 
 const COLLAPSED_CLASS_COUNT = 3;
 
@@ -22,7 +21,6 @@ const COLLAPSED_CLASS_COUNT = 3;
 export function CoachContentList({ header }) {
   const styles = useStyles();
   const bottomInset = useBottomInset();
-  const navigation = useNavigation();
   const openClass = useOpenClass();
   const { apiUrl } = useServices();
   const hasEntitlement = useSelector(selectHasEntitlement);
@@ -45,11 +43,7 @@ export function CoachContentList({ header }) {
     return (
       <View style={styles.item}>
         {isSeries(item) ? (
-          <CoachSeriesRow
-            series={item}
-            isLocked={!hasEntitlement}
-            onPress={() => navigation.navigate('SeriesDetail', { seriesId: item.id })}
-          />
+          <SeriesCard series={item} />
         ) : (
           <ClassRow
             videoClass={item}

@@ -19,7 +19,9 @@ export function CoachOption({ coach, photoUrl, isSelected, onPress }) {
       <View style={styles.row}>
         <CoachAvatar photoUrl={photoUrl} size={64} />
         <View style={styles.details}>
-          <AppText variant="title">{coach.name}</AppText>
+          <AppText variant="title" style={styles.name}>
+            {coach.name}
+          </AppText>
           <AppText variant="label" color="textBody">
             {coach.specialty}
           </AppText>
@@ -32,5 +34,6 @@ export function CoachOption({ coach, photoUrl, isSelected, onPress }) {
 
 const useStyles = createStylesHook(({ spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  details: { flex: 1, paddingRight: spacing.xl },
+  details: { flex: 1 },
+  name: { paddingRight: spacing.xxl },
 }));

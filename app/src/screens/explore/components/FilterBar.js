@@ -1,20 +1,16 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { Keyboard, ScrollView } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import { Chip } from '../../../components/Chip';
-import { useServices } from '../../../services/ServicesContext';
-import { selectCoaches } from '../../../store/catalog/selectors';
 import { createStylesHook } from '../../../theme/createStylesHook';
-import { buildFilters } from '../buildFilters';
+import { useFilters } from '../useFilters';
 import { FilterSheet } from './FilterSheet';
 
 /** onChange receives the changed criteria only. */
 export function FilterBar({ criteria, onChange }) {
   const styles = useStyles();
-  const { apiUrl } = useServices();
-  const coaches = useSelector(selectCoaches);
+  const filters = useFilters();
   const [editedFilter, setEditedFilter] = useState(null);
 
   function editFilter(filter) {
@@ -40,7 +36,7 @@ export function FilterBar({ criteria, onChange }) {
           isSelected={criteria.isFreeOnly}
           onPress={() => onChange({ isFreeOnly: !criteria.isFreeOnly })}
         />
-        {buildFilters(coaches, apiUrl).map((filter) => (
+        {filters.map((filter) => (
           <FilterChip
             key={filter.field}
             filter={filter}

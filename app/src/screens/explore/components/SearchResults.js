@@ -1,4 +1,4 @@
-import { hasSearchCriteria, searchClasses } from '@leeway/domain';
+import { EMPTY_SEARCH_CRITERIA, hasSearchCriteria, searchClasses } from '@leeway/domain';
 import Heart from 'lucide-react-native/icons/heart';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -17,8 +17,9 @@ import { selectFavouriteClassIds } from '../../../store/favourites/selectors';
 import { createStylesHook } from '../../../theme/createStylesHook';
 import { selectSearchIndex } from '../selectors';
 import { ClassGrid } from './ClassGrid';
+import { FilterSuggestions } from './FilterSuggestions';
 
-export const SearchResults = memo(function SearchResults({ criteria, onClear }) {
+export const SearchResults = memo(function SearchResults({ criteria, onChange }) {
   const styles = useStyles();
   const gridRef = useRef(null);
   const isOnline = useSelector(selectIsOnline);
@@ -38,23 +39,28 @@ export const SearchResults = memo(function SearchResults({ criteria, onClear }) 
     gridRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [criteria]);
 
+  function clearCriteria() {
+    onChange(EMPTY_SEARCH_CRITERIA);
+  }
+
   const header = (
     <View>
       {!isOnline && (
         <Notice
           icon={WifiOff}
           tone="warning"
-          message="You’re offline. Browse now, and connect to play."
+          message="You’re offline. You can still browse."
           style={styles.notice}
         />
       )}
+      <FilterSuggestions query={criteria.query} onChange={onChange} />
       {classes.length > 0 && (
         <View style={styles.summary}>
           <AppText variant="label" color="textSecondary">
             {countLabel}
           </AppText>
           {isFiltered && (
-            <TextLink label="Clear filters" accessibilityRole="button" onPress={onClear} />
+            <TextLink label="Clear filters" accessibilityRole="button" onPress={clearCriteria} />
           )}
         </View>
       )}
@@ -69,7 +75,7 @@ export const SearchResults = memo(function SearchResults({ criteria, onClear }) 
         title="No favourites yet"
         hint="Tap the heart on a class to keep it here."
         actionLabel="Browse classes"
-        onAction={onClear}
+        onAction={clearCriteria}
       />
     ) : (
       <EmptyState
@@ -77,7 +83,7 @@ export const SearchResults = memo(function SearchResults({ criteria, onClear }) 
         title="No classes match"
         hint="Try another word, or fewer filters."
         actionLabel="Clear filters"
-        onAction={onClear}
+        onAction={clearCriteria}
       />
     );
 

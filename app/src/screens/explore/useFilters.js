@@ -1,6 +1,9 @@
 import { CAUSE_LABELS, CONCERN_LABELS, TECHNIQUE_LABELS } from '@leeway/domain';
+import { useSelector } from 'react-redux';
 
 import { getCoachPhotoUrl } from '../../services/mediaUrls';
+import { useServices } from '../../services/ServicesContext';
+import { selectCoaches } from '../../store/catalog/selectors';
 import {
   CAUSE_APPEARANCE,
   CONCERN_APPEARANCE,
@@ -12,7 +15,10 @@ function buildTaxonomyOptions(labelsById, appearanceById) {
 }
 
 /** Returns the single-choice filters. field names the search criterion that each one sets. */
-export function buildFilters(coaches, apiUrl) {
+export function useFilters() {
+  const { apiUrl } = useServices();
+  const coaches = useSelector(selectCoaches);
+
   return [
     {
       field: 'concern',
