@@ -9,6 +9,11 @@ import { getRequests } from '../support/network';
 import { launchSignedInStore } from '../support/store';
 import { buildHealthHistory, launchWithHealth, TODAY } from './launchWithHealth';
 
+// No test in this file opens Progress, so each also checks that Home loads no chart code.
+jest.mock('react-native-gifted-charts', () => {
+  throw new Error('react-native-gifted-charts must not be imported on the launch path');
+});
+
 const findScoreCard = (total) =>
   screen.findByRole('button', { name: new RegExp(`^Mental Fitness score: ${total} out of 100`) });
 

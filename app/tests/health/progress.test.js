@@ -1,11 +1,14 @@
+import { summarizeLatestScore } from '@leeway/domain';
 import { buildCheckIn, buildSession } from '@leeway/server/tests/support/builders';
 import { act, screen } from '@testing-library/react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { Circle, Path } from 'react-native-svg';
 
+import { explainSubscores } from '../../src/screens/progress/subscoreExplanations';
 import { createSession, saveSession } from '../../src/store/sessions/thunks';
 import { getStore, openTab, pressButton, pressControl } from '../support/app';
 import { returnToApp } from '../support/device';
+import { interceptRequests, throwNetworkFailure } from '../support/network';
 import { buildHealthHistory, launchWithHealth, TODAY } from './launchWithHealth';
 
 function buildSessionOn(localDate, overrides) {
@@ -68,6 +71,16 @@ describe('access', () => {
     expect(
       screen.getByLabelText('Check-in: mood 3 of 5, stress 4 of 5. Today, 10:30'),
     ).toBeOnTheScreen();
+  });
+
+  test('history that has not been downloaded yet is explained', async () => {
+    interceptRequests((request, forwardRequest) =>
+      request.path.startsWith('/sessions') ? throwNetworkFailure() : forwardRequest(),
+    );
+
+    await openProgress();
+
+    expect(screen.getByText(/will appear as soon as Leeway can connect/)).toBeOnTheScreen();
   });
 
   test('a failed read marks the score as possibly out of date', async () => {
@@ -133,7 +146,7 @@ describe('charts', () => {
     await pressButton('30 days');
 
     expect(screen.getByRole('image', { name: /^Score, / })).toHaveAccessibleName(
-      'Score, last 30 days. Average 75 over 2 days. Highest 100 on 13 Apr, lowest 50 on 12 May.',
+      'Score, last 30 days. Average 75 over 2 days. Highest 100 on 13 Apr. Lowest 50 on 12 May.',
     );
   });
 
@@ -157,20 +170,28 @@ describe('score details', () => {
   const night = { sleepMin: 430, hrvMs: 40, restingHr: 58 };
 
   test.each([
-    ['7 h 10 min of an 8 h goal', [night]],
-    ['58 bpm', [night]],
-    ['4,000 of 8,000 steps', [{ steps: 4000 }]],
-    ['This part needs a wearable', [{ steps: 4000 }]],
-    ['3 more nights to learn your baseline', Array(3).fill(night)],
-    ['No heart-rate variability recorded', [night, { steps: 4000 }]],
-    ['48 ms against your usual 40 ms', [...Array(5).fill(night), { hrvMs: 48 }]],
-    [/^A score of 50 is typical for you/, Array(6).fill(night)],
-  ])('show "%s"', async (expectedText, metricsList) => {
-    await launchWithHealth({ days: buildHealthHistory(metricsList) });
+    ['sleep', '7 h 10 min of an 8 h goal', [night]],
+    ['sleep', 'No sleep recorded', [{ steps: 4000 }]],
+    ['activity', '4,000 of 8,000 steps', [{ steps: 4000 }]],
+    ['activity', 'No steps recorded', [night]],
+    ['stress', 'This part needs a wearable', [{ steps: 4000 }]],
+    ['stress', '3 more nights to learn your baseline', Array(3).fill(night)],
+    ['stress', 'No heart-rate variability recorded', [night, { steps: 4000 }]],
+    ['stress', '48 ms against your usual 40 ms', [...Array(5).fill(night), { hrvMs: 48 }]],
+  ])('explain %s as "%s"', (subscoreName, expectedHeadline, metricsList) => {
+    const summary = summarizeLatestScore(buildHealthHistory(metricsList), TODAY);
+
+    expect(explainSubscores(summary)[subscoreName].headline).toBe(expectedHeadline);
+  });
+
+  test('explain the stress subscore with its typical value, HRV and resting heart rate', async () => {
+    await launchWithHealth({ days: buildHealthHistory(Array(6).fill(night)) });
 
     await pressButton(/^Mental Fitness score:/);
 
-    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(await screen.findByText(/^A score of 50 is typical for you/)).toBeOnTheScreen();
+    expect(screen.getByText('40 ms')).toBeOnTheScreen();
+    expect(screen.getByText('58 bpm')).toBeOnTheScreen();
   });
 
   test('open from Progress', async () => {

@@ -2,6 +2,7 @@ import { useSelector } from 'react-redux';
 
 import { Screen } from '../../components/Screen';
 import { selectAccessStatus } from '../../store/entitlement/selectors';
+import { HistoryDownloadNotice } from './components/HistoryDownloadNotice';
 import { LockedProgress } from './components/LockedProgress';
 import { MoodChanges } from './components/MoodChanges';
 import { PracticeCalendar } from './components/PracticeCalendar';
@@ -26,6 +27,7 @@ export function ProgressScreen({ navigation }) {
   return (
     <Screen title="Progress">
       <ScoreOverview />
+      <HistoryDownloadNotice />
       <StreakCard />
       <Trends />
       <MoodChanges />

@@ -25,7 +25,7 @@ function describeSpread(points, { formatValue, unit, emptyText }) {
   const average = `Average ${formatValue(computeMeanValue(recordedPoints))} over ${formatCount(recordedPoints.length, unit)}.`;
   return lowest.value === highest.value
     ? average
-    : `${average} Highest ${describePoint(highest)}, lowest ${describePoint(lowest)}.`;
+    : `${average}\nHighest ${describePoint(highest)}.\nLowest ${describePoint(lowest)}.`;
 }
 
 export function describeScoreHistory(points) {

@@ -61,3 +61,7 @@ export const selectDayRecords = createSelector(
     checkIns: checkIns.filter(({ localDate }) => localDate === date),
   }),
 );
+
+/** False on a new phone until the server has answered for both Sessions and CheckIns. */
+export const selectHasDownloadedHistory = (state) =>
+  state.sessions.cursor !== null && state.checkIns.cursor !== null;

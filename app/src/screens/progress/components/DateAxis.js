@@ -19,7 +19,7 @@ export function DateAxis({ points }) {
           variant="caption"
           color="textSecondary"
           align="center"
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={1.1}
           style={isWeek && styles.column}
         >
           {isWeek ? formatWeekday(date) : formatShortDate(date)}

@@ -14,10 +14,10 @@ export function DetailRow({ icon, tone, title, detail, trailing, accessibilityLa
     <View
       accessible
       accessibilityLabel={accessibilityLabel ?? `${title}. ${detail}`}
-      style={styles.row}
+      style={!isTextLarge && styles.row}
     >
       {!isTextLarge && <IconTile icon={icon} tone={tone} size={40} />}
-      <View style={styles.texts}>
+      <View style={!isTextLarge && styles.texts}>
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="label" color="textSecondary">
           {detail}
