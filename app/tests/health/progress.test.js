@@ -177,7 +177,11 @@ describe('score details', () => {
     ['stress', 'This part needs a wearable', [{ steps: 4000 }]],
     ['stress', '3 more nights to learn your baseline', Array(3).fill(night)],
     ['stress', 'No heart-rate variability recorded', [night, { steps: 4000 }]],
-    ['stress', '48 ms against your usual 40 ms', [...Array(5).fill(night), { hrvMs: 48 }]],
+    [
+      'stress',
+      '48\u00A0ms against your usual 40\u00A0ms',
+      [...Array(5).fill(night), { hrvMs: 48 }],
+    ],
   ])('explain %s as "%s"', (subscoreName, expectedHeadline, metricsList) => {
     const summary = summarizeLatestScore(buildHealthHistory(metricsList), TODAY);
 

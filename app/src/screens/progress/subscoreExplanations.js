@@ -9,7 +9,7 @@ import {
 import { formatCount } from '../../components/formatting';
 import { formatSleepDuration } from './scoreTexts';
 
-const formatHrv = (hrvMs) => `${Math.round(hrvMs)} ms`;
+const formatHrv = (hrvMs) => `${Math.round(hrvMs)}\u00A0ms`;
 
 function explainSleep({ healthDay: { sleepMin, sleepEfficiency } }) {
   if (sleepMin === null) {

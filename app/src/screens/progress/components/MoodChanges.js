@@ -21,7 +21,7 @@ export function MoodChanges() {
           <DetailRow
             icon={Sparkles}
             title="Find out what works"
-            detail="Check in before a class and answer again after it. A technique shows here from three classes on."
+            detail="Check in before a class and answer again after it. After three classes of one technique, you’ll see how much it helps."
           />
         ) : (
           <AppText>Your average change in mood after a class, on the 1 to 5 scale.</AppText>
