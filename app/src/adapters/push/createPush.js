@@ -49,7 +49,7 @@ function getToken() {
   });
 }
 
-async function schedule(slot, { date, at }, classId) {
+async function scheduleReminder(slot, { date, at }, classId) {
   await Notifications.scheduleNotificationAsync({
     identifier: getReminderId({ slot, date }),
     content: { ...REMINDER_TEXTS[slot], sound: true, data: { slot, date, at, classId } },
@@ -107,7 +107,7 @@ export function createPush() {
     /** Resolves to the device's push token, or to null when there is none. */
     getToken,
     /** time is { date, at }. Replaces any pending reminder for the same slot and date. */
-    schedule,
+    schedule: scheduleReminder,
     getScheduled,
     cancel: (slot, date) =>
       Notifications.cancelScheduledNotificationAsync(getReminderId({ slot, date })),
