@@ -40,9 +40,9 @@ export function HomeScreen({ navigation }) {
       )}
       <CheckInCard />
       <Recommendations />
+      <ReminderPermissionCard />
       <ScoreCard />
       <ContinueSeriesCard />
-      <ReminderPermissionCard />
       <AppText variant="caption" color="textSecondary" align="center">
         Leeway is not a medical service.
       </AppText>
