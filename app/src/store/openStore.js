@@ -3,6 +3,7 @@ import { persistStore } from 'redux-persist';
 
 import { createAuthTokenCache } from '../services/authTokenCache';
 import { createHttpClient } from '../services/httpClient';
+import { startAccountEffects } from './account/effects';
 import { authTokenRejected } from './account/slice';
 import { startDataExportEffects } from './dataExport/effects';
 import { startDeviceEffects } from './device/effects';
@@ -18,6 +19,7 @@ import { createQueueWorker } from './syncQueue/queueWorker';
 // Each takes { store, services, startListening } and may return a cleanup function.
 const EFFECT_STARTERS = [
   startDeviceEffects,
+  startAccountEffects,
   startSyncEffects,
   startEntitlementEffects,
   startHealthEffects,

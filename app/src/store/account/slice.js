@@ -1,6 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 import { signedIn } from '../lifecycle';
+import { syncFinished } from '../sync/slice';
 
 /**
  * status is 'signedOut', 'signedIn', or 'expired' after a 401, which keeps the member's data and
@@ -8,8 +9,16 @@ import { signedIn } from '../lifecycle';
  */
 export const accountSlice = createSlice({
   name: 'account',
-  initialState: { status: 'signedOut', email: null, authSubject: null },
+  initialState: {
+    status: 'signedOut',
+    email: null,
+    authSubject: null,
+    hasUnconfirmedDeletion: false,
+  },
   reducers: {
+    deletionRequested(state) {
+      state.hasUnconfirmedDeletion = true;
+    },
     authTokenRejected(state) {
       if (state.status === 'signedIn') {
         state.status = 'expired';
@@ -17,8 +26,17 @@ export const accountSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    builder.addCase(signedIn, (state, { payload }) => ({ status: 'signedIn', ...payload }));
+    builder.addCase(signedIn, (state, { payload }) => ({
+      ...state,
+      ...payload,
+      status: 'signedIn',
+    }));
+    builder.addCase(syncFinished, (state, { payload: syncStatus }) => {
+      if (syncStatus === 'succeeded') {
+        state.hasUnconfirmedDeletion = false;
+      }
+    });
   },
 });
 
-export const { authTokenRejected } = accountSlice.actions;
+export const { authTokenRejected, deletionRequested } = accountSlice.actions;

@@ -1,10 +1,12 @@
 import { requestAccountDeletion } from '../../services/accountApi';
 import { postSignInCodeRequest, postSignOut, postVerification } from '../../services/authApi';
 import { attemptRequest } from '../../services/errors';
+import { fetchProfile } from '../../services/profileApi';
 import { memberDataCleared, signedIn } from '../lifecycle';
 import { selectAuthSubject } from './selectors';
+import { deletionRequested } from './slice';
 
-function clearMemberData() {
+export function clearMemberData() {
   return async (dispatch, getState, { authTokenCache, persistor }) => {
     dispatch(memberDataCleared());
     await Promise.all([authTokenCache.clearToken(), persistor.flush()]);
@@ -37,7 +39,12 @@ export function signOut() {
 
 /** Rejects with an ApiError or a NetworkError, and then changes nothing. */
 export function deleteAccount() {
-  return async (dispatch, getState, { httpClient }) => {
+  return async (dispatch, getState, { httpClient, persistor }) => {
+    // Proves that the authToken is valid, so that a later 401 means that the account is deleted.
+    await fetchProfile(httpClient);
+    dispatch(deletionRequested());
+    await persistor.flush();
+
     await requestAccountDeletion(httpClient);
     await dispatch(clearMemberData());
   };
