@@ -16,25 +16,25 @@ async function prepareOutputPath(relativePath) {
 }
 
 function createStillsJob([name, stills]) {
-  async function render(onFrame) {
+  async function renderFiles(onFrame) {
     for (const still of stills) {
       await writeFile(await prepareOutputPath(still.path), await still.encode());
       onFrame();
     }
   }
-  return { name, frameCount: stills.length, render };
+  return { name, frameCount: stills.length, renderFiles };
 }
 
 function createVideoJob(exercise) {
   const shot = createShot(exercise);
-  async function render(onFrame) {
+  async function renderFiles(onFrame) {
     await encodeVideo(
       shot,
       await prepareOutputPath(`content/media/videos/${exercise.id}.mp4`),
       onFrame,
     );
   }
-  return { name: exercise.id, frameCount: getFrameCount(shot), render };
+  return { name: exercise.id, frameCount: getFrameCount(shot), renderFiles };
 }
 
 /** Returns the jobs with the given names, or every job when names is empty. */
@@ -65,8 +65,8 @@ await runCommand(async () => {
   });
   progressBar.start(totalFrameCount, 0, { name: jobs[0].name });
   try {
-    for (const { name, render } of jobs) {
-      await render(() => progressBar.increment({ name }));
+    for (const { name, renderFiles } of jobs) {
+      await renderFiles(() => progressBar.increment({ name }));
     }
   } catch (error) {
     if (error.code === 'ENOENT' && error.path === 'ffmpeg') {

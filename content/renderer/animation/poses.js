@@ -1,7 +1,7 @@
 import { solveArmAngles } from '../coach/armKinematics.js';
 import { NEUTRAL_POSES } from '../coach/neutralPose.js';
 import { getShoulderJoint } from '../coach/torso.js';
-import { easeInOut, getSineWave, interpolate, wrapAngle } from '../drawing/interpolation.js';
+import { easeInOut, getSineWave, interpolateNumber, wrapAngle } from '../drawing/interpolation.js';
 import { ATTENTION_ACTIONS } from './attentionActions.js';
 import { BREATHING_ACTIONS } from './breathingActions.js';
 import { MOVEMENT_ACTIONS } from './movementActions.js';
@@ -40,7 +40,7 @@ function getActionPose({ appearance, stance, keepsEyesOpen }, state) {
 
 function blendValues(start, end, ratio) {
   return Object.fromEntries(
-    Object.keys(end).map((key) => [key, interpolate(start[key], end[key], ratio)]),
+    Object.keys(end).map((key) => [key, interpolateNumber(start[key], end[key], ratio)]),
   );
 }
 

@@ -1,4 +1,4 @@
-import { easeInOut, interpolate } from '../drawing/interpolation.js';
+import { easeInOut, interpolateNumber } from '../drawing/interpolation.js';
 
 const BREATH_PHASES = {
   inhale: 'inhale',
@@ -56,7 +56,7 @@ export function buildTimeline(scriptSteps) {
 export function getStepState(step, timeSec) {
   const elapsedSec = timeSec - step.startSec;
   const progress = Math.min(1, elapsedSec / step.durationSec);
-  const breath = interpolate(step.startBreath, step.endBreath, easeInOut(progress));
+  const breath = interpolateNumber(step.startBreath, step.endBreath, easeInOut(progress));
   return { step, timeSec, elapsedSec, progress, breath };
 }
 

@@ -1,4 +1,4 @@
-import { clamp, toDegrees, wrapAngle } from '../drawing/interpolation.js';
+import { clampNumber, toDegrees, wrapAngle } from '../drawing/interpolation.js';
 import { getHandScaleX, getSegmentEnd } from './hand.js';
 
 // Every arm is described as a right arm. The left arm is drawn reflected.
@@ -17,7 +17,7 @@ export function getArmJoints(shoulder, arm) {
 function getTriangleAngle(firstSide, secondSide, oppositeSide) {
   const cosine =
     (firstSide ** 2 + secondSide ** 2 - oppositeSide ** 2) / (2 * firstSide * secondSide);
-  return toDegrees(Math.acos(clamp(cosine, -1, 1)));
+  return toDegrees(Math.acos(clampNumber(cosine, -1, 1)));
 }
 
 /** Returns the joint angles that put the wrist at wrist and point the fingers along handAngle. */

@@ -1,5 +1,5 @@
 import { addOpacity, darkenColor } from '../drawing/color.js';
-import { interpolate, interpolatePoint } from '../drawing/interpolation.js';
+import { interpolateNumber, interpolatePoint } from '../drawing/interpolation.js';
 import { drawBothSides, drawTransformed, fillCapsule, fillRectangle } from '../drawing/shapes.js';
 import { getArmJoints } from './armKinematics.js';
 import { drawCup } from './cup.js';
@@ -28,7 +28,7 @@ function drawUpperArm(context, { topColor }, { shoulder, elbow }) {
 function drawForearm(context, { skinColor, topColor, sleeveRatio }, joints, wristRadius) {
   const { elbow, wrist, forearmAngle } = joints;
   const cuff = interpolatePoint(elbow, wrist, sleeveRatio);
-  const cuffRadius = interpolate(ELBOW_RADIUS, wristRadius + 4, sleeveRatio);
+  const cuffRadius = interpolateNumber(ELBOW_RADIUS, wristRadius + 4, sleeveRatio);
   fillCapsule(context, elbow, wrist, 23, wristRadius + 1.3, getSkinShade(skinColor, 0.24));
   fillCapsule(context, elbow, wrist, 22, wristRadius, skinColor);
   fillCapsule(

@@ -1,5 +1,5 @@
 import { addOpacity, mixColors } from '../drawing/color.js';
-import { interpolate } from '../drawing/interpolation.js';
+import { interpolateNumber } from '../drawing/interpolation.js';
 import {
   drawBothSides,
   drawClipped,
@@ -21,7 +21,7 @@ export function getSkinShade(skinColor, ratio) {
 }
 
 function drawEye(context, pose, side) {
-  const upperLidY = interpolate(8, -13.5, pose.eyeOpenness);
+  const upperLidY = interpolateNumber(8, -13.5, pose.eyeOpenness);
   const upperLid = `M-12 1C-8 ${upperLidY} 8 ${upperLidY} 12.5 1`;
   if (pose.eyeOpenness > 0.1) {
     const outline = `${upperLid}C8 8.5-8 8.5-12 1Z`;
@@ -38,12 +38,12 @@ function drawEye(context, pose, side) {
 }
 
 function drawMouth(context, { lipColor }, { smile, mouthOpenness, lipPurse }) {
-  const halfWidth = interpolate(14 + smile * 8, 6.5, lipPurse);
+  const halfWidth = interpolateNumber(14 + smile * 8, 6.5, lipPurse);
   const curve = smile * 9 * (1 - lipPurse);
   const cornerY = MOUTH_Y - curve * 0.5 + lipPurse * 3;
   const upperY = cornerY + curve * (1 - mouthOpenness * 0.6) - lipPurse * 7;
   const lowerY = cornerY + curve + mouthOpenness * 13 + lipPurse * 7;
-  const controlX = halfWidth * interpolate(0.55, 1, lipPurse);
+  const controlX = halfWidth * interpolateNumber(0.55, 1, lipPurse);
   const buildOutline = (top, bottom) =>
     `M${-halfWidth} ${cornerY}C${-controlX} ${top} ${controlX} ${top} ${halfWidth} ${cornerY}` +
     `C${controlX} ${bottom} ${-controlX} ${bottom} ${-halfWidth} ${cornerY}Z`;

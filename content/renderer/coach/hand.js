@@ -1,4 +1,4 @@
-import { interpolate, toRadians } from '../drawing/interpolation.js';
+import { interpolateNumber, toRadians } from '../drawing/interpolation.js';
 import { fillCapsule } from '../drawing/shapes.js';
 import { getSkinShade } from './face.js';
 import { drawAttentionGlow } from './highlights.js';
@@ -28,17 +28,21 @@ export function getDigits({ fingerCurl, fingerSpread, indexExtension }) {
     const curl = index === INDEX_FINGER ? fingerCurl * (1 - indexExtension) : fingerCurl;
     const base = { x, y };
     const angle = spreadAngle * (fingerSpread - 0.08);
-    return { base, tip: getSegmentEnd(base, angle, interpolate(length, 5, curl)), baseRadius: 5.6 };
+    return {
+      base,
+      tip: getSegmentEnd(base, angle, interpolateNumber(length, 5, curl)),
+      baseRadius: 5.6,
+    };
   });
   const thumbBase = { x: 12, y: 16 };
-  const thumbAngle = interpolate(30 + fingerSpread * 28, 20, fingerCurl);
-  const thumbTip = getSegmentEnd(thumbBase, thumbAngle, interpolate(33, 24, fingerCurl));
+  const thumbAngle = interpolateNumber(30 + fingerSpread * 28, 20, fingerCurl);
+  const thumbTip = getSegmentEnd(thumbBase, thumbAngle, interpolateNumber(33, 24, fingerCurl));
   return [...fingers, { base: thumbBase, tip: thumbTip, baseRadius: 9 }];
 }
 
 /** Returns the horizontal scale of a hand, which narrows and then flips as the palm turns. */
 export function getHandScaleX({ palmTurn }) {
-  return (palmTurn < 0 ? -1 : 1) * interpolate(0.6, 1, Math.abs(palmTurn));
+  return (palmTurn < 0 ? -1 : 1) * interpolateNumber(0.6, 1, Math.abs(palmTurn));
 }
 
 export function drawHand(context, { skinColor }, arm) {

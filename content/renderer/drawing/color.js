@@ -1,4 +1,4 @@
-import { clamp, interpolate } from './interpolation.js';
+import { clampNumber, interpolateNumber } from './interpolation.js';
 
 function parseChannels(color) {
   return [1, 3, 5].map((offset) => parseInt(color.slice(offset, offset + 2), 16));
@@ -12,7 +12,7 @@ function formatChannel(value) {
 export function mixColors(startColor, endColor, ratio) {
   const endChannels = parseChannels(endColor);
   const channels = parseChannels(startColor).map((channel, index) =>
-    interpolate(channel, endChannels[index], ratio),
+    interpolateNumber(channel, endChannels[index], ratio),
   );
   return `#${channels.map(formatChannel).join('')}`;
 }
@@ -27,7 +27,7 @@ export function lightenColor(color, ratio) {
 }
 
 export function addOpacity(color, opacity) {
-  return `${color}${formatChannel(clamp(opacity) * 255)}`;
+  return `${color}${formatChannel(clampNumber(opacity) * 255)}`;
 }
 
 function getLuminance(color) {

@@ -1,18 +1,21 @@
-export function clamp(value, minimum = 0, maximum = 1) {
+export function clampNumber(value, minimum = 0, maximum = 1) {
   return Math.min(maximum, Math.max(minimum, value));
 }
 
-export function interpolate(start, end, ratio) {
+export function interpolateNumber(start, end, ratio) {
   return start + (end - start) * ratio;
 }
 
 export function interpolatePoint(start, end, ratio) {
-  return { x: interpolate(start.x, end.x, ratio), y: interpolate(start.y, end.y, ratio) };
+  return {
+    x: interpolateNumber(start.x, end.x, ratio),
+    y: interpolateNumber(start.y, end.y, ratio),
+  };
 }
 
 /** Sine easing. A ratio outside 0 to 1 is clamped. */
 export function easeInOut(ratio) {
-  return (1 - Math.cos(Math.PI * clamp(ratio))) / 2;
+  return (1 - Math.cos(Math.PI * clampNumber(ratio))) / 2;
 }
 
 /** Returns a sine wave from -1 to 1 that starts at 0 and rises. */

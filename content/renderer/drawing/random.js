@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { interpolate } from './interpolation.js';
+import { interpolateNumber } from './interpolation.js';
 
 /** Returns a generator whose sequence depends only on seed, so that renders are reproducible. */
 export function createRandom(seed) {
@@ -8,7 +8,7 @@ export function createRandom(seed) {
   function getNumber(minimum, maximum) {
     callCount += 1;
     const digest = createHash('sha256').update(`${seed}:${callCount}`).digest();
-    return interpolate(minimum, maximum, digest.readUInt32BE() / 2 ** 32);
+    return interpolateNumber(minimum, maximum, digest.readUInt32BE() / 2 ** 32);
   }
 
   return { getNumber };

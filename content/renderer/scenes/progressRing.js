@@ -1,5 +1,5 @@
 import { addOpacity } from '../drawing/color.js';
-import { easeInOut, interpolate, toRadians } from '../drawing/interpolation.js';
+import { easeInOut, interpolateNumber, toRadians } from '../drawing/interpolation.js';
 import { drawBothSides, drawTransformed, fillCircle, strokeArc } from '../drawing/shapes.js';
 
 const TOP_ANGLE = -90;
@@ -17,7 +17,7 @@ function drawMarker(context, radius, angle, color) {
 
 /** Two arcs climb as the lungs fill. During a hold, a row of dots counts the seconds. */
 function drawBreathLevel(context, { radius, bottomAngle, color }, { step, breath, elapsedSec }) {
-  const angle = interpolate(bottomAngle, TOP_ANGLE, breath);
+  const angle = interpolateNumber(bottomAngle, TOP_ANGLE, breath);
   drawBothSides(context, () => {
     strokeArc(context, { x: 0, y: 0, radius, startAngle: angle, endAngle: bottomAngle }, color, 6);
     drawMarker(context, radius, angle, color);
@@ -37,7 +37,7 @@ function drawBreathLevel(context, { radius, bottomAngle, color }, { step, breath
 /** One arc runs clockwise for the length of the step. */
 function drawStepTimer(context, { radius, bottomAngle, color }, { progress }) {
   const startAngle = -180 - bottomAngle;
-  const endAngle = interpolate(startAngle, bottomAngle, progress);
+  const endAngle = interpolateNumber(startAngle, bottomAngle, progress);
   strokeArc(context, { x: 0, y: 0, radius, startAngle, endAngle }, addOpacity(color, 0.8), 4);
 }
 

@@ -1,6 +1,6 @@
 import { drawUpperBody } from '../coach/drawCoach.js';
 import { addOpacity, darkenColor, lightenColor } from '../drawing/color.js';
-import { clamp, easeInOut } from '../drawing/interpolation.js';
+import { clampNumber, easeInOut } from '../drawing/interpolation.js';
 import { drawClipped, drawTransformed, fillRectangle } from '../drawing/shapes.js';
 import { drawCloud } from '../scenery/sky.js';
 import { drawLandscape, drawSky } from './background.js';
@@ -36,7 +36,7 @@ function drawStepSegments(context, cardSteps, { palette, timeSec }) {
   cardSteps.forEach((step, index) => {
     const x = CENTER_X + (index - cardSteps.length / 2) * stride + SEGMENT.gap / 2;
     const segment = { ...SEGMENT, x, radius: 3 };
-    const progress = clamp((timeSec - step.startSec) / step.durationSec);
+    const progress = clampNumber((timeSec - step.startSec) / step.durationSec);
     fillRectangle(context, segment, addOpacity(palette.near, 0.14));
     fillRectangle(
       context,

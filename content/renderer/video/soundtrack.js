@@ -1,4 +1,4 @@
-import { easeInOut, interpolate } from '../drawing/interpolation.js';
+import { easeInOut, interpolateNumber } from '../drawing/interpolation.js';
 
 export const SAMPLE_RATE = 24000;
 
@@ -36,7 +36,7 @@ function createBreathTone({ startSec, durationSec, startBreath, endBreath }) {
     startSec,
     durationSec,
     getSemitones: (progress) =>
-      BREATH_RANGE_SEMITONES * interpolate(startBreath, endBreath, progress),
+      BREATH_RANGE_SEMITONES * interpolateNumber(startBreath, endBreath, progress),
     getGain: (elapsedSec) =>
       0.11 * easeInOut(elapsedSec / 0.4) * easeInOut((1 - elapsedSec / durationSec) / 0.3),
   };
