@@ -8,6 +8,8 @@ const MAINSAIL_PATH = 'M34 7C45 15 51 27 52 40H34Z';
 const JIB_PATH = 'M28 17V40H13C15 31 20 23 28 17Z';
 const WAVE_PATH = 'M9 53C17 47 24 47 32 51S47 55 55 49';
 const MARK_COLOR = '#FFFFFF';
+// Opaque, because Expo's image resizing turns translucent white grey.
+const JIB_COLOR = '#C8E3F4';
 
 /** markRatio is the mark's share of the width. Android masks the outer third of an adaptive icon. */
 export const ICONS = [
@@ -28,9 +30,9 @@ function drawBackground(context, size) {
   }
 }
 
-function drawSail(context, pathData) {
-  fillPath(context, pathData, MARK_COLOR);
-  strokePath(context, pathData, MARK_COLOR, 2);
+function drawSail(context, pathData, color) {
+  fillPath(context, pathData, color);
+  strokePath(context, pathData, color, 2);
 }
 
 export function renderIcon({ size, markRatio, hasBackground }) {
@@ -43,14 +45,9 @@ export function renderIcon({ size, markRatio, hasBackground }) {
     drawBackground(context, size);
   }
 
-  // The translucent jib has its own layer, or the overlap of its fill and stroke would show.
-  const jibLayer = createCanvas(size, size);
-  const jibContext = jibLayer.getContext('2d');
-  drawTransformed(jibContext, markTransform, () => drawSail(jibContext, JIB_PATH));
-  drawTransformed(context, { opacity: 0.75 }, () => context.drawImage(jibLayer, 0, 0));
-
   drawTransformed(context, markTransform, () => {
-    drawSail(context, MAINSAIL_PATH);
+    drawSail(context, MAINSAIL_PATH, MARK_COLOR);
+    drawSail(context, JIB_PATH, JIB_COLOR);
     strokePath(context, WAVE_PATH, MARK_COLOR, 5);
   });
   return canvas;
