@@ -1,12 +1,9 @@
-import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
-import { millisecondsInHour } from 'date-fns/constants';
 import { listDatesBetween } from '../history/dateRange.js';
-import { addDaysToDate, getLocalDate } from '../time/localTime.js';
+import { resolveLocalTime } from '../history/resolveLocalTime.js';
+import { addDaysToDate } from '../time/localTime.js';
 
 function getStartOfDateMs(date, timezone) {
-  const midnightMs = fromZonedTime(`${date}T00:00:00`, timezone).getTime();
-  // Where DST skips 00:00, fromZonedTime returns 23:00 of the previous date.
-  return getLocalDate(midnightMs, timezone) === date ? midnightMs : midnightMs + millisecondsInHour;
+  return resolveLocalTime(date, '00:00', timezone).getTime();
 }
 
 /** Returns { date, startMs, endMs } between the local midnights of each date in the range. */

@@ -1,8 +1,8 @@
-import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { resolveLocalTime } from '../history/resolveLocalTime.js';
 import { rankPlayableClasses } from '../recommendations/recommendClasses.js';
-import { addDaysToDate, getLocalDate, getLocalMinuteOfDay } from '../time/localTime.js';
+import { addDaysToDate, getLocalDate } from '../time/localTime.js';
 import { isInQuietHours } from './quietHours.js';
 import { getReminderId, isSlotEnabled, REMINDER_SLOTS } from './slots.js';
 
@@ -19,14 +19,19 @@ export function getElapsedReminders(plan, now) {
   });
 }
 
+function listActiveSlots(reminders) {
+  return REMINDER_SLOTS.filter(
+    (slot) => isSlotEnabled(reminders, slot) && !isInQuietHours(reminders[slot], reminders),
+  );
+}
+
 function listOccurrences(slot, { profile: { reminders, timezone }, elapsedIds, now }) {
   const today = getLocalDate(now, timezone);
   // One extra date replaces today when today's time has passed.
   return Array.from({ length: PLAN_DAY_COUNT + 1 }, (_, offset) => addDaysToDate(today, offset))
     .filter((date) => !elapsedIds.has(getReminderId({ slot, date })))
-    .map((date) => ({ date, instant: fromZonedTime(`${date}T${reminders[slot]}`, timezone) }))
+    .map((date) => ({ date, instant: resolveLocalTime(date, reminders[slot], timezone) }))
     .filter(({ instant }) => instant > now)
-    .filter(({ instant }) => !isInQuietHours(getLocalMinuteOfDay(instant, timezone), reminders))
     .slice(0, PLAN_DAY_COUNT);
 }
 
@@ -57,7 +62,7 @@ function assignClasses(slot, occurrences, rankingInput) {
 export function planReminders({ elapsedReminders = [], ...rankingInput }) {
   const { profile, now } = rankingInput;
   const elapsedIds = new Set(elapsedReminders.map(getReminderId));
-  return REMINDER_SLOTS.filter((slot) => isSlotEnabled(profile.reminders, slot)).flatMap((slot) =>
+  return listActiveSlots(profile.reminders).flatMap((slot) =>
     assignClasses(slot, listOccurrences(slot, { profile, elapsedIds, now }), rankingInput),
   );
 }
