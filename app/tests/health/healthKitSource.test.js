@@ -161,13 +161,28 @@ test('readDays returns no days when every query is empty, as after a denial', as
   expect(await source.readDays('2026-05-01', DATE)).toEqual([]);
 });
 
-test('readDays rejects while the store is locked', async () => {
-  mockNativeMethod('getSleepSamples', undefined, {
+test('readDays returns the other metrics when the step query reports HKErrorNoData', async () => {
+  mockNativeMethod('getSleepSamples', [createSample('CORE', '<23:00', '07:00')]);
+  mockNativeMethod('getDailyStepCountSamples', undefined, {
+    code: 'ECOM.APPLE.HEALTHKIT11',
+    message: 'No data available for the specified predicate.',
+  });
+
+  expect(await readDay()).toMatchObject({ sleepMin: 480, steps: null });
+});
+
+test.each([
+  'getSleepSamples',
+  'getHeartRateVariabilitySamples',
+  'getRestingHeartRateSamples',
+  'getDailyStepCountSamples',
+])('readDays rejects when only %s finds the store locked', async (methodName) => {
+  mockNativeMethod(methodName, undefined, {
     code: 'ECOM.APPLE.HEALTHKIT6',
     message: 'Protected health data is inaccessible',
   });
 
   await expect(readDay()).rejects.toThrow(
-    'HealthKit getSleepSamples failed: Protected health data is inaccessible',
+    `HealthKit ${methodName} failed: Protected health data is inaccessible`,
   );
 });

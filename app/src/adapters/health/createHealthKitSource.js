@@ -11,6 +11,8 @@ import { getDeviceTimezone } from '../deviceTimezone';
 
 const READ_PERMISSIONS = ['SleepAnalysis', 'HeartRateVariability', 'RestingHeartRate', 'StepCount'];
 const HEALTH_APP_URL = 'x-apple-health://';
+// HKErrorNoData, with which a statistics query can report a range that has no samples.
+const NO_DATA_ERROR_CODE = 'ECOM.APPLE.HEALTHKIT11';
 const STAGES_BY_VALUE = {
   INBED: 'inBed',
   AWAKE: 'awake',
@@ -56,18 +58,27 @@ function createQueryOptions({ startMs, endMs }) {
   return { startDate: new Date(startMs).toISOString(), endDate: new Date(endMs).toISOString() };
 }
 
+/** Depends on app/patches/: unpatched, the library reports a failed step query as an empty one. */
+async function readHourlySteps(bounds) {
+  const options = { ...createQueryOptions(bounds), period: minutesInHour };
+  try {
+    return await callHealthKit('getDailyStepCountSamples', options);
+  } catch (error) {
+    if (error.cause?.code === NO_DATA_ERROR_CODE) {
+      return [];
+    }
+    throw error;
+  }
+}
+
 async function readSamples(from, to, timezone) {
   const options = createQueryOptions(getNightRangeBounds(from, to, timezone));
-  const stepOptions = {
-    ...createQueryOptions(getDateRangeBounds(from, to, timezone)),
-    period: minutesInHour,
-  };
-
-  // A failed step query returns [] instead of an error, so it runs between queries that report one.
-  const sleep = await callHealthKit('getSleepSamples', options);
-  const hourlySteps = await callHealthKit('getDailyStepCountSamples', stepOptions);
-  const hrv = await callHealthKit('getHeartRateVariabilitySamples', options);
-  const restingHr = await callHealthKit('getRestingHeartRateSamples', options);
+  const [sleep, hrv, restingHr, hourlySteps] = await Promise.all([
+    callHealthKit('getSleepSamples', options),
+    callHealthKit('getHeartRateVariabilitySamples', options),
+    callHealthKit('getRestingHeartRateSamples', options),
+    readHourlySteps(getDateRangeBounds(from, to, timezone)),
+  ]);
 
   return {
     sleep: convertSleepSamples(sleep),
