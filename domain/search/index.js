@@ -1,4 +1,4 @@
-export { orderForBrowsing } from './orderForBrowsing.js';
+export { orderByRelevance } from './orderByRelevance.js';
 export {
   EMPTY_SEARCH_CRITERIA,
   buildSearchIndex,

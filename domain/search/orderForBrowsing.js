@@ -1,6 +1,8 @@
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 const VISIBLE_CARD_COUNT = 8;
 const MAX_CANDIDATE_COUNT = 24;
+// Moves free classes into the first half, so that a free member's first screen is not all locked.
+const FREE_SORT_KEY_SCALE = 0.5;
 
 /**
  * Returns classes in a deterministic order in which adjacent classes differ in coach and technique,
@@ -23,7 +25,10 @@ export function orderForBrowsing(classes) {
 /** Similar classes are published consecutively; a golden-ratio sequence moves them far apart. */
 function scatterClasses(classes) {
   return classes
-    .map((videoClass, index) => ({ videoClass, sortKey: (index * GOLDEN_RATIO) % 1 }))
+    .map((videoClass, index) => ({
+      videoClass,
+      sortKey: ((index * GOLDEN_RATIO) % 1) * (videoClass.isFree ? FREE_SORT_KEY_SCALE : 1),
+    }))
     .sort((first, second) => first.sortKey - second.sortKey)
     .map(({ videoClass }) => videoClass);
 }

@@ -41,6 +41,16 @@ for (const [field, windowSize] of Object.entries(WINDOW_SIZE_BY_FIELD)) {
   });
 }
 
+test('a catalog that is one fifth free has more than that share in its first quarter', () => {
+  const classes = CLASSES.map((videoClass) => ({ ...videoClass, isFree: videoClass.id % 5 === 0 }));
+
+  const freeCount = orderForBrowsing(classes)
+    .slice(0, 90)
+    .filter(({ isFree }) => isFree).length;
+
+  assert.ok(freeCount >= 27, `freeCount must be at least 27 of 90, received ${freeCount}`);
+});
+
 test('adjacent classes of a single coach differ in video while alternatives remain', () => {
   const classes = CLASSES.slice(0, 60).map((videoClass, index) => ({
     ...videoClass,

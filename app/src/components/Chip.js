@@ -59,6 +59,6 @@ const useStyles = createStylesHook(({ colors, minTargetSize, radius, spacing }) 
     backgroundColor: colors.surfaceMuted,
     boxShadow: `0px 0px 0px 1px ${colors.divider}`,
   },
-  pillWithIcon: { paddingHorizontal: spacing.md },
+  pillWithIcon: { paddingLeft: spacing.lg, paddingRight: spacing.md },
   label: { flexShrink: 1 },
 }));

@@ -34,8 +34,12 @@ export function ClassCard({
         style={styles.card}
       >
         <Thumbnail url={thumbnailUrl} style={styles.artwork}>
+          <Badge label={formatDuration(durationSec)} isOnMedia />
           <View style={styles.artworkBadges}>
-            <Badge label={formatDuration(durationSec)} isOnMedia />
+            <Badge
+              label={TECHNIQUE_LABELS[technique]}
+              tone={TECHNIQUE_APPEARANCE[technique].tone}
+            />
             {isLocked && <Badge icon={Lock} isOnMedia />}
           </View>
         </Thumbnail>
@@ -43,15 +47,9 @@ export function ClassCard({
           <AppText variant="bodyStrong" numberOfLines={4} style={styles.title}>
             {title}
           </AppText>
-          <View style={styles.footer}>
-            <Badge
-              label={TECHNIQUE_LABELS[technique]}
-              tone={TECHNIQUE_APPEARANCE[technique].tone}
-            />
-            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-              {coachName}
-            </AppText>
-          </View>
+          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+            with {coachName}
+          </AppText>
         </View>
       </Touchable>
       {/* A sibling of the card: a screen reader cannot focus a button nested in another. */}
@@ -83,22 +81,15 @@ const useStyles = createStylesHook(({ colors, radius, shadow, spacing }) => ({
     ...shadow.card,
   },
   artwork: {
-    justifyContent: 'flex-end',
-    height: 128,
+    justifyContent: 'space-between',
+    height: 140,
     padding: spacing.sm,
     borderTopLeftRadius: radius.panel,
     borderTopRightRadius: radius.panel,
   },
-  artworkBadges: { flexDirection: 'row', justifyContent: 'space-between' },
-  details: { flexGrow: 1, gap: spacing.sm, padding: spacing.md },
+  artworkBadges: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  details: { flexGrow: 1, gap: spacing.xs, padding: spacing.md },
   title: { flexGrow: 1 },
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 2,
-  },
   heartTarget: { position: 'absolute', top: 0, right: 0, padding: spacing.sm },
   heart: { padding: spacing.sm, borderRadius: radius.pill, backgroundColor: colors.mediaScrim },
 }));

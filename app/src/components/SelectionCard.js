@@ -6,7 +6,9 @@ export function SelectionCard({ title, icon, tone, isSelected, ...frameProps }) 
   return (
     <SelectionFrame accessibilityLabel={title} isSelected={isSelected} {...frameProps}>
       <IconTile icon={icon} tone={tone} size={56} isOnTint={isSelected} />
-      <AppText variant="button">{title}</AppText>
+      <AppText variant="button" numberOfLines={1} adjustsFontSizeToFit>
+        {title}
+      </AppText>
     </SelectionFrame>
   );
 }

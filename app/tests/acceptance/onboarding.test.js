@@ -104,6 +104,19 @@ test('"Use a different email" returns to Welcome', async () => {
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
 
+test('the coach step offers a retry when the catalog has no coaches', async () => {
+  const catalog = { ...TEST_CATALOG, coaches: [], syncedAt: '2020-01-01T00:00:00.000Z' };
+  interceptRequests(({ path }) => (path === '/catalog' ? Response.json(catalog) : undefined));
+  await openOnboarding();
+  await submitStep(['Stress']);
+  await submitStep([]);
+
+  interceptRequests(null);
+  await pressButton('Try again');
+
+  expect(await screen.findByRole('radio', { name: /^Maya/ })).toBeOnTheScreen();
+});
+
 test('onboarding starts after a failed catalog request is retried', async () => {
   interceptRequests(({ path }) => (path === '/catalog' ? throwNetworkFailure() : undefined));
   await openOnboarding();

@@ -1,4 +1,4 @@
-import { orderForBrowsing } from '@leeway/domain';
+import { orderByRelevance } from '@leeway/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import { secondsInMinute } from 'date-fns/constants';
 
@@ -13,15 +13,6 @@ import { selectSessions } from '../../store/sessions/selectors';
 const selectCoachId = (state) => selectProfile(state)?.coachId;
 const selectConcerns = (state) => selectProfile(state)?.concerns;
 
-/** Returns the classes for one of concerns first, then the others. */
-function orderByConcerns(classes, concerns) {
-  const isRelevant = (videoClass) => videoClass.concerns.some((id) => concerns.includes(id));
-  return [
-    ...orderForBrowsing(classes.filter(isRelevant)),
-    ...orderForBrowsing(classes.filter((videoClass) => !isRelevant(videoClass))),
-  ];
-}
-
 export const selectCoachClasses = createSelector(
   [selectPublishedClasses, selectCoachId, selectConcerns],
   (allClasses, coachId, concerns) => {
@@ -29,8 +20,8 @@ export const selectCoachClasses = createSelector(
     const freeClasses = classes.filter(({ isFree }) => isFree);
     const paidClasses = classes.filter(({ isFree }) => !isFree);
     return {
-      freeClasses: orderByConcerns(freeClasses, concerns),
-      paidClasses: orderByConcerns(paidClasses, concerns),
+      freeClasses: orderByRelevance(freeClasses, concerns),
+      paidClasses: orderByRelevance(paidClasses, concerns),
     };
   },
 );

@@ -81,7 +81,7 @@ export const SearchResults = memo(function SearchResults({ criteria, onChange })
       <EmptyState
         icon={SearchX}
         title="No classes match"
-        hint="Try another word, or fewer filters."
+        hint="Search looks at class titles. Try another word, or change the filters."
         actionLabel="Clear filters"
         onAction={clearCriteria}
       />
