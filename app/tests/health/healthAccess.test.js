@@ -1,7 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { signOut } from '../../src/store/account/thunks';
-import { selectHealthDays, selectHealthExport } from '../../src/store/health/selectors';
+import {
+  selectHealthDays,
+  selectHealthExport,
+  selectHealthReadStatus,
+} from '../../src/store/health/selectors';
 import { refreshHealth, requestHealthAccess } from '../../src/store/health/thunks';
 import { pressButton, relaunchApp } from '../support/app';
 import { returnToApp } from '../support/device';
@@ -43,14 +47,11 @@ describe('permission screen', () => {
     expect(await findScoreCard(78)).toBeOnTheScreen();
   });
 
-  test.each([
-    ['denied', 'Open Apple Health'],
-    ['updateRequired', 'Get Apple Health'],
-  ])('with access %s, the reconnect link leads to "%s"', async (access, buttonName) => {
-    const { healthSource } = await launchWithHealth({ access });
+  test('after a denial, the reconnect link leads to the system settings', async () => {
+    const { healthSource } = await launchWithHealth({ access: 'denied' });
 
     await pressButton(/Reconnect health data/);
-    await pressButton(buttonName);
+    await pressButton('Open Apple Health');
 
     expect(healthSource.getState().settingsOpenCount).toBe(1);
   });
@@ -81,6 +82,21 @@ describe('score card', () => {
     expect(await screen.findByRole('button', { name: /Reconnect health data/ })).toHaveTextContent(
       /^Your score appears after your first night of data/,
     );
+  });
+
+  test('a missing or outdated health store is one tap from its download page', async () => {
+    const { healthSource } = await launchWithHealth({ access: 'updateRequired' });
+
+    await pressButton(/^Install or update/);
+
+    expect(healthSource.getState().settingsOpenCount).toBe(1);
+  });
+
+  test('a phone without a health store gets the cause and no action', async () => {
+    await launchWithHealth({ access: 'unavailable' });
+
+    expect(await screen.findByText(/doesn’t support Apple Health/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Mental Fitness/ })).toBeNull();
   });
 
   test('the first day with a stress subscore shows a change of 0', async () => {
@@ -152,6 +168,16 @@ describe('store', () => {
     await store.dispatch(refreshHealth());
 
     expect(selectHealthDays(store.getState())).toMatchObject([{ steps: 6100 }]);
+  });
+
+  test('the read status is pending during a retry', async () => {
+    const { store, healthSource } = await launchConnectedStore();
+    healthSource.setLocked(true);
+    await store.dispatch(refreshHealth());
+
+    store.dispatch(refreshHealth());
+
+    expect(selectHealthReadStatus(store.getState())).toBe('pending');
   });
 
   test('the server receives healthConnected and no health metric', async () => {

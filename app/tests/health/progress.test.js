@@ -73,7 +73,7 @@ describe('access', () => {
     ).toBeOnTheScreen();
   });
 
-  test('history that has not been downloaded yet is explained', async () => {
+  test('a notice replaces the streak until the history is downloaded', async () => {
     interceptRequests((request, forwardRequest) =>
       request.path.startsWith('/sessions') ? throwNetworkFailure() : forwardRequest(),
     );
@@ -81,6 +81,7 @@ describe('access', () => {
     await openProgress();
 
     expect(screen.getByText(/will appear as soon as Leeway can connect/)).toBeOnTheScreen();
+    expect(screen.queryByText('No streak yet')).toBeNull();
   });
 
   test('a failed read marks the score as possibly out of date', async () => {

@@ -1,5 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Unplug from 'lucide-react-native/icons/unplug';
 import { useState } from 'react';
 import { View } from 'react-native';
 import Toast from 'react-native-toast-message';
@@ -7,6 +8,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { showErrorToast } from '../../adapters/toast';
 import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenIntro } from '../../components/ScreenIntro';
@@ -20,17 +22,18 @@ import { describeAccessProblem } from './accessProblems';
 import { HealthArtwork } from './components/HealthArtwork';
 import { HealthDataList } from './components/HealthDataList';
 import { HealthStatusNotice } from './components/HealthStatusNotice';
+import { useOpenHealthSettings } from './useOpenHealthSettings';
 
 /** Shown once after onboarding as HealthSetup, and later as HealthPermission to reconnect. */
 export function HealthPermissionScreen({ navigation, route }) {
   const styles = useStyles();
   const dispatch = useDispatch();
-  const { healthSource } = useServices();
+  const { storeName } = useServices().healthSource;
+  const openHealthSettings = useOpenHealthSettings();
   const access = useSelector(selectHealthAccess);
   const isFreeMember = useSelector(selectAccessStatus) === 'none';
   const [isRequesting, setIsRequesting] = useState(false);
   const isSetup = route.name === 'HealthSetup';
-  const { storeName } = healthSource;
 
   async function handleAllow() {
     setIsRequesting(true);
@@ -48,19 +51,12 @@ export function HealthPermissionScreen({ navigation, route }) {
     }
   }
 
-  function handleOpenSettings() {
-    healthSource.openSettings().catch(() => showErrorToast(`Leeway couldn’t open ${storeName}.`));
-  }
-
   function renderFooter() {
     if (!isRequesting && access === 'granted') {
-      return <Button label={`Open ${storeName}`} onPress={handleOpenSettings} />;
+      return <Button label={`Open ${storeName}`} onPress={openHealthSettings} />;
     }
     if (access === 'updateRequired') {
-      return <Button label={`Get ${storeName}`} onPress={handleOpenSettings} />;
-    }
-    if (access === 'unavailable') {
-      return null;
+      return <Button label={`Get ${storeName}`} onPress={openHealthSettings} />;
     }
     return (
       <View style={styles.actions}>
@@ -83,13 +79,20 @@ export function HealthPermissionScreen({ navigation, route }) {
     );
   }
 
+  if (access === 'unavailable') {
+    return (
+      <Screen title="Health data" onBack={navigation.goBack}>
+        <EmptyState icon={Unplug} {...describeAccessProblem(access, storeName)} />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title="Health data"
       onBack={isSetup ? undefined : navigation.goBack}
       footer={renderFooter()}
     >
-      {!isRequesting && <HealthStatusNotice onOpenSettings={handleOpenSettings} />}
+      {!isRequesting && <HealthStatusNotice onOpenSettings={openHealthSettings} />}
       {isSetup && <HealthArtwork />}
       <ScreenIntro title="Listen to your body">
         Your Mental Fitness score uses read-only access to {storeName}.

@@ -7,11 +7,11 @@ export function describeAccessProblem(access, storeName) {
     },
     updateRequired: {
       title: `Install or update ${storeName}`,
-      hint: 'Your Mental Fitness score needs its latest version.',
+      hint: 'Leeway needs the latest version to work out your Mental Fitness score.',
     },
     unavailable: {
-      title: `This device doesn’t support ${storeName}`,
-      hint: 'Leeway can’t work out a score here. Everything else still works.',
+      title: 'No Mental Fitness score on this phone',
+      hint: `It doesn’t support ${storeName}. Everything else in Leeway still works.`,
     },
   }[access];
 }

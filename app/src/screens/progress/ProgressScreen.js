@@ -10,9 +10,11 @@ import { RecentCheckIns } from './components/RecentCheckIns';
 import { ScoreOverview } from './components/ScoreOverview';
 import { StreakCard } from './components/StreakCard';
 import { Trends } from './components/Trends';
+import { selectHasDownloadedHistory } from './selectors';
 
 export function ProgressScreen({ navigation }) {
   const accessStatus = useSelector(selectAccessStatus);
+  const hasDownloadedHistory = useSelector(selectHasDownloadedHistory);
 
   if (accessStatus !== 'active') {
     return (
@@ -27,8 +29,7 @@ export function ProgressScreen({ navigation }) {
   return (
     <Screen title="Progress">
       <ScoreOverview />
-      <HistoryDownloadNotice />
-      <StreakCard />
+      {hasDownloadedHistory ? <StreakCard /> : <HistoryDownloadNotice />}
       <Trends />
       <MoodChanges />
       <PracticeCalendar onSelectDate={(date) => navigation.navigate('PracticeDay', { date })} />

@@ -3,12 +3,12 @@ import { useSelector } from 'react-redux';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { TextLink } from '../../components/TextLink';
 import { selectToday } from '../../store/device/selectors';
 import { selectLatestScore } from '../../store/health/selectors';
 import { ScoreHeadline } from './components/ScoreHeadline';
+import { ScorePlaceholder } from './components/ScorePlaceholder';
 import { StaleScoreNotice } from './components/StaleScoreNotice';
 import { SubscoreCard } from './components/SubscoreCard';
 import { explainSubscores, explainTotal } from './subscoreExplanations';
@@ -20,7 +20,7 @@ export function ScoreDetailsScreen({ navigation }) {
   return (
     <Screen title="Score details" onBack={navigation.goBack}>
       {placeholder ? (
-        <EmptyState {...placeholder} />
+        <ScorePlaceholder placeholder={placeholder} />
       ) : (
         <ScoreExplanation onManageAccess={() => navigation.navigate('HealthPermission')} />
       )}

@@ -14,12 +14,11 @@ import {
 } from '../../store/health/selectors';
 import { refreshHealth } from '../../store/health/thunks';
 import { describeAccessProblem } from '../health/accessProblems';
-
-const RECONNECT_LABEL = 'Reconnect health data';
+import { useOpenHealthSettings } from '../health/useOpenHealthSettings';
 
 /**
- * Returns the { icon, title, hint, actionLabel, onAction } to show instead of the score, or null
- * when there is a score to show.
+ * Returns the { icon, isLoading, title, hint, actionLabel, onAction } to show instead of the score,
+ * or null when there is a score to show.
  */
 export function useScorePlaceholder() {
   const dispatch = useDispatch();
@@ -30,13 +29,20 @@ export function useScorePlaceholder() {
   const readStatus = useSelector(selectHealthReadStatus);
   const isUnverified = useSelector(selectAccessStatus) === 'unverified';
   const openHealthPermission = () => navigation.navigate('HealthPermission');
+  const openHealthSettings = useOpenHealthSettings();
+
+  const reconnectAction = { actionLabel: 'Reconnect health data', onAction: openHealthPermission };
+  const actionsByAccess = {
+    denied: reconnectAction,
+    updateRequired: { actionLabel: `Get ${storeName}`, onAction: openHealthSettings },
+  };
 
   const emptyPlaceholders = {
-    pending: { icon: HeartPulse, title: 'Mental Fitness score', hint: `Reading ${storeName}…` },
+    pending: { isLoading: true, title: 'Mental Fitness score', hint: `Reading ${storeName}…` },
     failed: {
       icon: Unplug,
       title: `Leeway couldn’t read ${storeName}`,
-      hint: 'This can happen just after your phone unlocks.',
+      hint: 'This usually clears up in a moment.',
       actionLabel: 'Try again',
       onAction: () => dispatch(refreshHealth()),
     },
@@ -45,8 +51,7 @@ export function useScorePlaceholder() {
       icon: Moon,
       title: 'Your score appears after your first night of data',
       hint: 'Already tracking? Check that Leeway has access.',
-      actionLabel: RECONNECT_LABEL,
-      onAction: openHealthPermission,
+      ...reconnectAction,
     },
   };
 
@@ -61,8 +66,7 @@ export function useScorePlaceholder() {
     reconnect: {
       icon: Unplug,
       ...describeAccessProblem(healthAccess, storeName),
-      actionLabel: healthAccess === 'unavailable' ? undefined : RECONNECT_LABEL,
-      onAction: openHealthPermission,
+      ...actionsByAccess[healthAccess],
     },
     locked: {
       icon: Lock,

@@ -7,11 +7,14 @@ import { selectHasEntitlement } from '../entitlement/selectors';
 export const selectHealthAccess = (state) => state.health.access;
 export const selectHealthDays = (state) => state.health.days;
 
-/** 'pending' until the first read since launch ends; then 'succeeded' or 'failed'. */
+/** 'pending' until the first read since launch, or a retry, ends; then 'succeeded' or 'failed'. */
 export const selectHealthReadStatus = (state) => state.health.transient.readStatus;
 
 export const selectHasAnsweredHealthPrompt = (state) =>
   selectHealthAccess(state) !== 'notRequested';
+
+export const selectHasRequestedHealthAccess = (state) =>
+  selectHasAnsweredHealthPrompt(state) && selectHealthAccess(state) !== 'skipped';
 
 export const selectLatestScore = createSelector(
   [selectHealthDays, selectToday],

@@ -17,6 +17,12 @@ export const healthSlice = createSlice({
     healthPromptSkipped(state) {
       state.access = 'skipped';
     },
+    healthReadStarted(state) {
+      // A retry shows as loading; a routine refresh leaves the current result on screen.
+      if (state.transient.readStatus === 'failed') {
+        state.transient.readStatus = 'pending';
+      }
+    },
     healthDaysRead(state, { payload: range }) {
       // original() avoids creating a draft for each day of a long history.
       state.days = replaceHealthDayRange(original(state).days, range);
@@ -28,5 +34,10 @@ export const healthSlice = createSlice({
   },
 });
 
-export const { healthAccessChanged, healthPromptSkipped, healthDaysRead, healthReadFailed } =
-  healthSlice.actions;
+export const {
+  healthAccessChanged,
+  healthPromptSkipped,
+  healthReadStarted,
+  healthDaysRead,
+  healthReadFailed,
+} = healthSlice.actions;

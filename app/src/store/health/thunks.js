@@ -2,8 +2,8 @@ import { addDaysToDate } from '@leeway/domain';
 
 import { selectAuthSubject, selectIsSignedIn } from '../account/selectors';
 import { selectToday } from '../device/selectors';
-import { selectHasAnsweredHealthPrompt, selectHealthAccess } from './selectors';
-import { healthAccessChanged, healthDaysRead, healthReadFailed } from './slice';
+import { selectHasRequestedHealthAccess } from './selectors';
+import { healthAccessChanged, healthDaysRead, healthReadFailed, healthReadStarted } from './slice';
 
 /** Returns a dispatch that discards actions once the current member's data has been cleared. */
 function bindDispatchToMember(dispatch, getState) {
@@ -15,24 +15,17 @@ function bindDispatchToMember(dispatch, getState) {
   };
 }
 
-function canReadHealthStore(state) {
-  return (
-    selectIsSignedIn(state) &&
-    selectHasAnsweredHealthPrompt(state) &&
-    selectHealthAccess(state) !== 'skipped'
-  );
-}
-
 /**
  * Checks access without a prompt and rereads the whole readable range, because a wearable can sync
  * days late. Never rejects: a failure sets the read status and keeps the stored days.
  */
 export function refreshHealth() {
   return async (dispatch, getState, { healthSource }) => {
-    if (!canReadHealthStore(getState())) {
+    if (!selectIsSignedIn(getState()) || !selectHasRequestedHealthAccess(getState())) {
       return;
     }
     const dispatchForMember = bindDispatchToMember(dispatch, getState);
+    dispatch(healthReadStarted());
     try {
       const access = await healthSource.getAccess();
       dispatchForMember(healthAccessChanged(access));

@@ -2,16 +2,10 @@ import { useSelector } from 'react-redux';
 
 import { Notice } from '../../../components/Notice';
 import { selectIsSyncPending } from '../../../store/sync/selectors';
-import { selectHasDownloadedHistory } from '../selectors';
 
-/** Keeps a member on a new phone from taking an empty streak and calendar for lost data. */
+/** Keeps a member on a new phone from taking an empty history for lost data. */
 export function HistoryDownloadNotice() {
-  const hasDownloadedHistory = useSelector(selectHasDownloadedHistory);
   const isSyncPending = useSelector(selectIsSyncPending);
-
-  if (hasDownloadedHistory) {
-    return null;
-  }
   const message = isSyncPending
     ? 'Loading your earlier classes and check-ins…'
     : 'Your earlier classes and check-ins will appear as soon as Leeway can connect.';

@@ -17,8 +17,8 @@ const TEXTS_BY_ACCESS_STATUS = {
     actionLabel: 'Unlock Progress',
   },
   unverified: {
-    title: 'Confirm your subscription',
-    message: 'Go online so that Leeway can confirm your subscription. Your history is safe.',
+    title: 'Your history is safe',
+    message: 'To see it again, go online for a moment so that Leeway can check your subscription.',
     actionLabel: 'Confirm subscription',
   },
 };

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { AppText } from '../../../components/AppText';
@@ -22,10 +22,18 @@ export function ScoreCard() {
   return placeholder ? <PlaceholderCard {...placeholder} /> : <LatestScoreCard />;
 }
 
-function PlaceholderCard({ icon, title, hint, actionLabel, onAction }) {
+function PlaceholderCard({ icon, isLoading, title, hint, actionLabel, onAction }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const artwork = isLoading ? (
+    <ActivityIndicator color={colors.primary} style={styles.spinner} />
+  ) : (
+    <IconTile icon={icon} />
+  );
+
   return (
     <CardRow
-      artwork={<IconTile icon={icon} />}
+      artwork={artwork}
       accessibilityLabel={actionLabel && `${title}. ${hint} ${actionLabel}`}
       onPress={actionLabel && onAction}
     >
@@ -67,13 +75,13 @@ function LatestScoreCard() {
 function CardRow({ artwork, children, ...cardProps }) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const isTextLarge = useLargeText();
+  const isLargeText = useLargeText();
 
   return (
-    <Card style={!isTextLarge && styles.row} {...cardProps}>
+    <Card style={!isLargeText && styles.row} {...cardProps}>
       {artwork}
-      <View style={[styles.details, !isTextLarge && styles.rowDetails]}>{children}</View>
-      {cardProps.onPress && !isTextLarge && <ChevronRight size={20} color={colors.textSecondary} />}
+      <View style={[styles.details, !isLargeText && styles.rowDetails]}>{children}</View>
+      {cardProps.onPress && !isLargeText && <ChevronRight size={20} color={colors.textSecondary} />}
     </Card>
   );
 }
@@ -85,6 +93,7 @@ const useStyles = createStylesHook(({ spacing }) => ({
     padding: spacing.lg,
     paddingRight: spacing.sm,
   },
+  spinner: { width: 48, height: 48 },
   details: { gap: spacing.xs },
   rowDetails: { flex: 1 },
 }));

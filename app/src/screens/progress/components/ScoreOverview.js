@@ -3,13 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 
 import { Card } from '../../../components/Card';
-import { EmptyState } from '../../../components/EmptyState';
 import { TextLink } from '../../../components/TextLink';
 import { selectToday } from '../../../store/device/selectors';
 import { selectLatestScore } from '../../../store/health/selectors';
 import { createStylesHook } from '../../../theme/createStylesHook';
 import { useScorePlaceholder } from '../useScorePlaceholder';
 import { ScoreHeadline } from './ScoreHeadline';
+import { ScorePlaceholder } from './ScorePlaceholder';
 import { StaleScoreNotice } from './StaleScoreNotice';
 import { SubscoreBar } from './SubscoreBar';
 
@@ -23,7 +23,7 @@ export function ScoreOverview() {
   if (placeholder) {
     return (
       <Card>
-        <EmptyState {...placeholder} style={styles.placeholder} />
+        <ScorePlaceholder placeholder={placeholder} style={styles.placeholder} />
       </Card>
     );
   }

@@ -52,6 +52,12 @@ export function ReminderPermissionCard() {
 const useStyles = createStylesHook(({ spacing }) => ({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  // When the buttons stack, wrap-reverse puts the primary one first.
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   action: { flexGrow: 1, flexShrink: 1 },
 }));
