@@ -101,6 +101,28 @@ describe('A payment that was not verified', () => {
     expect(services.billing.getChargeCount()).toBe(1);
   });
 
+  test('is not charged again while its verification is in progress', async () => {
+    const { store, services } = await launchSignedInStore();
+    const createPendingResponse = jest.fn(() => new Promise(() => {}));
+    interceptVerification(createPendingResponse);
+    store.dispatch(purchaseSubscription(PRODUCT_ID));
+    await waitFor(() => expect(createPendingResponse).toHaveBeenCalled());
+    interceptRequests(null);
+
+    await store.dispatch(purchaseSubscription(PRODUCT_ID));
+
+    expect(services.billing.getChargeCount()).toBe(1);
+  });
+
+  test('makes the sync fail while the store cannot supply its receipt', async () => {
+    const { store, services } = await launchSignedInStore();
+    interceptVerification(() => buildErrorResponse(503, 'store_unavailable'));
+    await store.dispatch(purchaseSubscription(PRODUCT_ID));
+    jest.spyOn(services.billing, 'getEntitlement').mockRejectedValue(new Error('Disconnected'));
+
+    expect(await store.dispatch(syncEntitlement())).toBe(false);
+  });
+
   test('reaches the member who paid, though another account held the subscription', async () => {
     const { store, member, services } = await launchSignedInStore();
     interceptVerification(() => buildErrorResponse(503, 'store_unavailable'));

@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { purchaseSubscription, restoreSubscription } from '../../store/entitlement/purchaseThunks';
+import { selectIsPurchaseInProgress } from '../../store/entitlement/selectors';
 
-// 'subscribed' closes the Paywall and 'cancelled' is silent, so neither has a notice.
+// 'subscribed' closes the Paywall. 'cancelled' and 'skipped' are silent.
 const NOTICES_BY_OUTCOME = {
   pending: {
     tone: 'primary',
@@ -29,6 +30,8 @@ const NOTICES_BY_OUTCOME = {
 /** runningAction is 'purchase', 'restore' or null. notice holds the props of a Notice, or null. */
 export function useCheckout() {
   const dispatch = useDispatch();
+  // A purchase continues when the Paywall is closed, and the Paywall can be opened again meanwhile.
+  const isPurchaseInProgress = useSelector(selectIsPurchaseInProgress);
   const [runningAction, setRunningAction] = useState(null);
   const [notice, setNotice] = useState(null);
   useAnnouncement(notice?.message);
@@ -45,7 +48,7 @@ export function useCheckout() {
   }
 
   return {
-    runningAction,
+    runningAction: isPurchaseInProgress ? 'purchase' : runningAction,
     notice,
     buyPlan: (plan) => runAction('purchase', purchaseSubscription(plan.productId)),
     restorePurchase: () => runAction('restore', restoreSubscription()),

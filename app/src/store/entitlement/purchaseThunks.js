@@ -1,15 +1,19 @@
-import { selectHasEntitlement } from './selectors';
-import { purchaseProgressChanged, purchaseRecoveryRequested, purchaseStageChanged } from './slice';
+import { selectHasEntitlement, selectIsPurchaseInProgress } from './selectors';
+import {
+  purchaseEnded,
+  purchaseRecoveryRequested,
+  purchaseStageChanged,
+  purchaseStarted,
+} from './slice';
 import { syncEntitlement, verifyPurchase } from './thunks';
 
 export function fetchOffers() {
   return (dispatch, getState, { billing }) => billing.getOffers();
 }
 
-/** Opens the store's sheet. The stage is stored first, because the process can end during payment. */
 function requestPayment(productId) {
   return async (dispatch, getState, { billing, persistor }) => {
-    dispatch(purchaseStageChanged('started'));
+    // purchaseStage is stored first, because the process can end while the store's sheet is open.
     await persistor.flush();
     try {
       const result = await billing.purchase(productId);
@@ -25,8 +29,8 @@ function requestPayment(productId) {
 }
 
 /**
- * Resolves to 'subscribed', 'pending', 'cancelled', 'refused' or 'unreachable'.
- * Rejects with the store's message when the payment fails.
+ * Resolves to 'subscribed', 'pending', 'cancelled', 'refused', 'unreachable', or 'skipped' while
+ * another purchase is in progress. Rejects with the store's message when the payment fails.
  */
 export function purchaseSubscription(productId) {
   return async (dispatch, getState) => {
@@ -35,12 +39,15 @@ export function purchaseSubscription(productId) {
     if (selectHasEntitlement(getState())) {
       return 'subscribed';
     }
+    if (selectIsPurchaseInProgress(getState())) {
+      return 'skipped';
+    }
     if (!isSynced) {
       return 'unreachable';
     }
 
     let outcome;
-    dispatch(purchaseProgressChanged(true));
+    dispatch(purchaseStarted());
     try {
       const { status, purchase } = await dispatch(requestPayment(productId));
       outcome =
@@ -48,7 +55,7 @@ export function purchaseSubscription(productId) {
           ? await dispatch(verifyPurchase(purchase, { allowTransfer: true }))
           : status;
     } finally {
-      dispatch(purchaseProgressChanged(false));
+      dispatch(purchaseEnded());
     }
     if (outcome === 'unreachable') {
       dispatch(purchaseRecoveryRequested());

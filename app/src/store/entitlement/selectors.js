@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { selectNow } from '../device/selectors';
 
-export const selectEntitlement = (state) => state.entitlement.record;
+const selectEntitlement = (state) => state.entitlement.record;
 export const selectMediaToken = (state) => state.entitlement.mediaToken;
 export const selectPurchaseStage = (state) => state.entitlement.purchaseStage;
 export const selectIsPurchaseInProgress = (state) =>

@@ -24,11 +24,15 @@ export const entitlementSlice = createSlice({
         ? { value: mediaToken, expiresAtMs: nowMs + tokenLifetimeMs }
         : null;
     },
+    purchaseStarted(state) {
+      state.purchaseStage = 'started';
+      state.transient.isPurchaseInProgress = true;
+    },
     purchaseStageChanged(state, { payload: purchaseStage }) {
       state.purchaseStage = purchaseStage;
     },
-    purchaseProgressChanged(state, { payload: isPurchaseInProgress }) {
-      state.transient.isPurchaseInProgress = isPurchaseInProgress;
+    purchaseEnded(state) {
+      state.transient.isPurchaseInProgress = false;
     },
     receiptVerified(state) {
       state.purchaseStage = null;
@@ -39,7 +43,8 @@ export const entitlementSlice = createSlice({
 
 export const {
   entitlementReceived,
-  purchaseProgressChanged,
+  purchaseEnded,
   purchaseStageChanged,
+  purchaseStarted,
   receiptVerified,
 } = entitlementSlice.actions;

@@ -72,8 +72,8 @@ function recoverPurchase() {
     try {
       purchase = await billing.getEntitlement();
     } catch {
-      // A phone can lack a store or a store account. The next sync asks again.
-      return 'skipped';
+      // A phone can lack a store or a store account, so only a known payment causes a retry.
+      return selectPurchaseStage(getState()) === 'paid' ? 'unreachable' : 'skipped';
     }
     if (selectIsPurchaseInProgress(getState())) {
       return 'skipped';
