@@ -4,28 +4,26 @@ const REQUEST_TIMEOUT_MS = 4000;
 
 /**
  * Sends one request to a store's API and returns its JSON body, parsed by responseSchema.
- * A status in invalidReceiptStatuses throws InvalidReceiptError, and every other failure throws
- * StoreUnavailableError. Messages name only the host, because a path can hold a purchase token.
+ * An error response throws InvalidReceiptError when isReceiptRefusal(status, bodyText) is true, and
+ * every other failure throws StoreUnavailableError. Messages name only the host, because a path can
+ * hold a purchase token.
  */
-export async function sendStoreRequest(
-  url,
-  { responseSchema, invalidReceiptStatuses = [], ...fetchOptions },
-) {
+export async function sendStoreRequest(url, { responseSchema, isReceiptRefusal, ...fetchOptions }) {
   const { host } = new URL(url);
   let response;
+  let isRefused;
   try {
     const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
     response = await fetch(url, { ...fetchOptions, signal });
-    const body = await response.text();
+    const bodyText = await response.text();
     if (response.ok) {
-      return responseSchema?.parse(JSON.parse(body));
+      return responseSchema?.parse(JSON.parse(bodyText));
     }
+    isRefused = isReceiptRefusal?.(response.status, bodyText);
   } catch (error) {
     throw new StoreUnavailableError(`${host} sent no valid response`, { cause: error });
   }
 
   const message = `${host} responded with status ${response.status}`;
-  throw invalidReceiptStatuses.includes(response.status)
-    ? new InvalidReceiptError(message)
-    : new StoreUnavailableError(message);
+  throw isRefused ? new InvalidReceiptError(message) : new StoreUnavailableError(message);
 }

@@ -39,6 +39,10 @@ export async function startAppStoreMock(clock) {
       response.status(404).json({ errorCode: 4040010, errorMessage: 'Transaction id not found.' });
       return;
     }
+    if (subscription.notFoundErrorCode) {
+      response.status(404).json({ errorCode: subscription.notFoundErrorCode });
+      return;
+    }
     const lastTransaction = {
       originalTransactionId: request.params.id,
       status: subscription.status,

@@ -72,12 +72,23 @@ test('access returns when a subscription on hold is paid', async () => {
 });
 
 test('access ends when the store no longer knows the purchase', async () => {
-  const member = await signInSubscriber(await appStore.createSubscription());
-  appStore.api.failureStatus = 404;
+  const subscription = await appStore.createSubscription();
+  const member = await signInSubscriber(subscription);
+  subscription.notFoundErrorCode = 4040010;
 
-  clock.advanceDays(31);
+  clock.advanceDays(1);
 
   assert.equal(await hasAccess(member), false);
+});
+
+test('an unexpired subscriber keeps access after a 404 that Apple marks as retryable', async () => {
+  const subscription = await appStore.createSubscription();
+  const member = await signInSubscriber(subscription);
+  subscription.notFoundErrorCode = 4040006;
+
+  clock.advanceDays(1);
+
+  assert.equal(await hasAccess(member), true);
 });
 
 for (const [store, storeMock] of Object.entries({ Apple: appStore, Google: googlePlay })) {

@@ -9,6 +9,8 @@ import { verifySignedData } from './signedData.js';
 const STATUS_ACTIVE = 1;
 const STATUS_GRACE_PERIOD = 4;
 const API_TOKEN_LIFETIME_MS = 5 * 60 * 1000;
+// A 404 for an account, an app or a transaction that Apple may find on a later request.
+const RETRYABLE_ERROR_CODES = [4040002, 4040004, 4040006];
 
 const transactionSchema = z.object({
   bundleId: z.literal(APP_ID),
@@ -34,6 +36,12 @@ const statusResponseSchema = z.object({
     }),
   ),
 });
+
+function isReceiptRefusal(status, bodyText) {
+  return (
+    [400, 404].includes(status) && !RETRYABLE_ERROR_CODES.includes(JSON.parse(bodyText).errorCode)
+  );
+}
 
 function parseTransaction(payload) {
   const { data, error } = transactionSchema.safeParse(payload);
@@ -74,7 +82,7 @@ export function createAppleVerifier({ issuerId, keyId, privateKey, rootCertifica
     const { data: subscriptionGroups } = await sendStoreRequest(url, {
       headers: { Authorization: `Bearer ${await signApiToken(now)}` },
       responseSchema: statusResponseSchema,
-      invalidReceiptStatuses: [400, 404],
+      isReceiptRefusal,
     });
     const lastTransaction = subscriptionGroups
       .flatMap((group) => group.lastTransactions)

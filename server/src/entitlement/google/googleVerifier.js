@@ -34,7 +34,7 @@ export function createGoogleVerifier({ clientEmail, privateKey, tokenUrl, apiUrl
     const purchase = await sendStoreRequest(url, {
       headers: { Authorization: `Bearer ${await getAccessToken(now)}` },
       responseSchema: purchaseSchema,
-      invalidReceiptStatuses: [400, 404, 410],
+      isReceiptRefusal: (status) => [400, 404, 410].includes(status),
     });
     const lineItem = purchase.lineItems.find(({ productId }) => isKnownProductId(productId));
     if (!lineItem) {
