@@ -44,7 +44,8 @@ export function activateSeriesProgress({ series, progress, now }) {
 export function advanceSeriesProgress({ series, progress, session }) {
   const dayNumber = getNextSeriesDay(series, progress);
   const isNextClass = dayNumber !== null && series.classIds[dayNumber - 1] === session.classId;
-  if (progress.state !== 'active' || !session.completed || !isNextClass) {
+  const isActive = progress.state === 'active' && !series.isWithdrawn;
+  if (!isActive || !session.completed || !isNextClass) {
     return null;
   }
   const completedDays = [...progress.completedDays, dayNumber];

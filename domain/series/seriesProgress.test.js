@@ -77,6 +77,16 @@ test('a Session does not advance an abandoned series', () => {
   assert.equal(advanceWithClass(buildProgress([1], { state: 'abandoned' }), 'day-2'), null);
 });
 
+test('a Session does not advance a withdrawn series', () => {
+  const advancedProgress = advanceSeriesProgress({
+    series: { ...series, isWithdrawn: true },
+    progress: buildProgress([1, 2]),
+    session: buildSession('day-3'),
+  });
+
+  assert.equal(advancedProgress, null);
+});
+
 test('merging takes the union of the completed days', () => {
   const merged = mergeSeriesProgress(buildProgress([2, 10]), buildProgress([1, 2]), 30);
 

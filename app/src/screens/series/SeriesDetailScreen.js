@@ -22,8 +22,8 @@ export function SeriesDetailScreen({ navigation, route }) {
           icon={CalendarX}
           title="This series is no longer available"
           hint="The classes you completed are still in your history."
-          actionLabel="Go back"
-          onAction={() => navigation.goBack()}
+          actionLabel="Choose another series"
+          onAction={() => navigation.popTo('Tabs', { screen: 'Series' })}
         />
       </Screen>
     );
