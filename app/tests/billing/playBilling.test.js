@@ -19,8 +19,10 @@ const PAID_PURCHASE = {
   purchaseToken: 'purchase-token',
   purchaseState: 1,
   isAcknowledged: false,
+  isSuspended: false,
 };
 const PENDING_PURCHASE = { ...PAID_PURCHASE, purchaseState: 2 };
+const SUSPENDED_PURCHASE = { ...PAID_PURCHASE, isAcknowledged: true, isSuspended: true };
 
 let billingClient;
 let billing;
@@ -57,7 +59,7 @@ test('concurrent calls share one connection', async () => {
 test('the call after a failed connection connects again', async () => {
   billingClient.startConnection.mockResolvedValueOnce({ responseCode: 2, debugMessage: '' });
 
-  await expect(billing.getOffers()).rejects.toThrow("Google Play can't be reached");
+  await expect(billing.getOffers()).rejects.toThrow('Google Play can’t be reached');
   expect(await billing.getOffers()).toHaveLength(1);
 });
 
@@ -92,7 +94,7 @@ test('purchase rejects with a readable message when the payment is declined', as
 test('purchase rejects when the billing flow does not open', async () => {
   billingClient.launchBillingFlow.mockResolvedValue({ responseCode: 5, debugMessage: 'Invalid' });
 
-  await expect(billing.purchase('leeway.plus.monthly')).rejects.toThrow("couldn't complete this");
+  await expect(billing.purchase('leeway.plus.monthly')).rejects.toThrow('couldn’t complete this');
 });
 
 test('purchase refuses a second plan while the Google account has one', async () => {
@@ -107,6 +109,25 @@ test('purchase starts no second payment while one is pending', async () => {
 
   expect(await billing.purchase('leeway.plus.annual')).toEqual({ status: 'pending' });
   expect(billingClient.launchBillingFlow).not.toHaveBeenCalled();
+});
+
+describe('With a subscription that is paused or on hold', () => {
+  beforeEach(() => {
+    billingClient.queryPurchases.mockResolvedValue({ ...OK, purchases: [SUSPENDED_PURCHASE] });
+  });
+
+  test('purchase refuses a second plan', async () => {
+    await expect(billing.purchase('leeway.plus.annual')).rejects.toThrow('paused or on hold');
+    expect(billingClient.launchBillingFlow).not.toHaveBeenCalled();
+  });
+
+  test('restore rejects with the way to resume it', async () => {
+    await expect(billing.restore()).rejects.toThrow('Subscriptions in the Play Store');
+  });
+
+  test('getEntitlement returns null', async () => {
+    expect(await billing.getEntitlement()).toBeNull();
+  });
 });
 
 test('getEntitlement returns null for a pending payment', async () => {

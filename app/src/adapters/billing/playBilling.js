@@ -7,9 +7,18 @@ const PURCHASES_UPDATED_EVENT = 'onPurchasesUpdated';
 const PURCHASE_STATE_PURCHASED = 1;
 const MICROS_PER_UNIT = 1_000_000;
 const SUBSCRIPTIONS_URL = `https://play.google.com/store/account/subscriptions?package=${APP_ID}`;
+const SUSPENDED_MESSAGE =
+  'Your Leeway Plus subscription is paused or on hold. Resume it under Subscriptions in the Play Store.';
 
-function isPaid(playPurchase) {
-  return playPurchase.purchaseState === PURCHASE_STATE_PURCHASED;
+function isPaid({ purchaseState, isSuspended }) {
+  return purchaseState === PURCHASE_STATE_PURCHASED && !isSuspended;
+}
+
+/** A suspended subscription grants nothing, but Play bills it again when it resumes. */
+function assertNotSuspended(playPurchases) {
+  if (playPurchases.some(({ isSuspended }) => isSuspended)) {
+    throw new Error(SUSPENDED_MESSAGE);
+  }
 }
 
 function convertPurchase({ purchaseToken, products, isAcknowledged }) {
@@ -20,6 +29,11 @@ function convertPurchase({ purchaseToken, products, isAcknowledged }) {
     transactionId: purchaseToken,
     isFinished: isAcknowledged,
   };
+}
+
+function findPaidPurchase(playPurchases) {
+  const playPurchase = playPurchases.find(isPaid);
+  return playPurchase ? convertPurchase(playPurchase) : null;
 }
 
 /** Returns the product's base plans, which are the offers without an offerId. */
@@ -76,6 +90,7 @@ export function createPlayBilling(billingClient) {
   async function purchaseProduct(productId) {
     // Play treats the two plans as unrelated products, and would bill both.
     const existingPurchases = await queryPurchases();
+    assertNotSuspended(existingPurchases);
     if (existingPurchases.some(isPaid)) {
       throw createResponseError({ responseCode: RESPONSE_CODES.itemAlreadyOwned });
     }
@@ -91,21 +106,22 @@ export function createPlayBilling(billingClient) {
     if (response.responseCode === RESPONSE_CODES.userCanceled) {
       return { status: 'cancelled' };
     }
-    const paidPurchase = unwrapResponse(response).purchases.find(isPaid);
-    return paidPurchase
-      ? { status: 'purchased', purchase: convertPurchase(paidPurchase) }
-      : { status: 'pending' };
-  }
-
-  async function getEntitlement() {
-    const paidPurchase = (await queryPurchases()).find(isPaid);
-    return paidPurchase ? convertPurchase(paidPurchase) : null;
+    const purchase = findPaidPurchase(unwrapResponse(response).purchases);
+    return purchase ? { status: 'purchased', purchase } : { status: 'pending' };
   }
 
   return {
     purchase: purchaseProduct,
-    getEntitlement,
-    restore: getEntitlement,
+
+    async getEntitlement() {
+      return findPaidPurchase(await queryPurchases());
+    },
+
+    async restore() {
+      const playPurchases = await queryPurchases();
+      assertNotSuspended(playPurchases);
+      return findPaidPurchase(playPurchases);
+    },
 
     async getOffers() {
       const basePlans = await queryBasePlans(Object.values(PRODUCT_IDS));

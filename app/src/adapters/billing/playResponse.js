@@ -10,8 +10,8 @@ export const RESPONSE_CODES = {
   networkError: 12,
 };
 
-const CONNECTION_MESSAGE = "Google Play can't be reached. Check your connection and try again.";
-const DEFAULT_MESSAGE = "Google Play couldn't complete this. Please try again.";
+const CONNECTION_MESSAGE = 'Google Play can’t be reached. Check your connection and try again.';
+const DEFAULT_MESSAGE = 'Google Play couldn’t complete this. Please try again.';
 
 // Play explains a failure in its own sheet. debugMessage is for developers, and is often empty.
 const MESSAGES_BY_RESPONSE_CODE = {
@@ -19,8 +19,8 @@ const MESSAGES_BY_RESPONSE_CODE = {
   [RESPONSE_CODES.serviceUnavailable]: CONNECTION_MESSAGE,
   [RESPONSE_CODES.networkError]: CONNECTION_MESSAGE,
   [RESPONSE_CODES.billingUnavailable]:
-    "Google Play couldn't take the payment. Check your account and payment method in the Play Store.",
-  [RESPONSE_CODES.itemUnavailable]: "This plan isn't available on Google Play right now.",
+    'Google Play couldn’t take the payment. Check your account and payment method in the Play Store.',
+  [RESPONSE_CODES.itemUnavailable]: 'This plan isn’t available on Google Play right now.',
   [RESPONSE_CODES.itemAlreadyOwned]:
     'Your Google account already has Leeway Plus. Tap Restore purchase to use it here.',
 };
