@@ -4,6 +4,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 
 import { launchSignedInApp, openTab, pressButton, relaunchApp } from '../support/app';
 import { returnToApp, setAirplaneMode } from '../support/device';
+import { interceptRequests } from '../support/network';
 import { leavePlayer, loadClassVideo, playClassFor } from '../support/playback';
 
 function buildFocusProgress(overrides) {
@@ -137,6 +138,17 @@ describe('Series offline', () => {
 
     await expectButton('Start day 1');
   });
+});
+
+test('a subscriber who is online after 73 hours is not asked to reconnect during the refresh', async () => {
+  await launchSubscriber();
+  interceptRequests(({ path }) => (path === '/entitlement' ? new Promise(() => {}) : undefined));
+  returnToApp(Date.now() + 73 * millisecondsInHour);
+
+  await openFocusSeries();
+
+  expect(await screen.findByText('Checking your subscription')).toBeOnTheScreen();
+  expect(screen.queryByText('Reconnect to carry on')).toBeNull();
 });
 
 describe("Home's series card", () => {

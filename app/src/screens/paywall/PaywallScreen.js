@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 
@@ -8,6 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { selectAccessStatus, selectHasUnverifiedPayment } from '../../store/entitlement/selectors';
 import { OffersView } from './components/OffersView';
 import { PaywallFrame } from './components/PaywallFrame';
+import { ReconnectView } from './components/ReconnectView';
 import { VerificationView } from './components/VerificationView';
 
 export function PaywallScreen({ navigation, route }) {
@@ -46,13 +46,7 @@ export function PaywallScreen({ navigation, route }) {
     );
   }
   if (accessStatus === 'unverified') {
-    return (
-      <VerificationView
-        icon={WifiOff}
-        title="Reconnect to carry on"
-        hint="Leeway needs to go online for a moment to confirm your subscription. You don’t need to buy it again."
-      />
-    );
+    return <ReconnectView />;
   }
   return <OffersView destination={destination} />;
 }

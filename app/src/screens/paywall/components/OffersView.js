@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { createStylesHook } from '../../../theme/createStylesHook';
@@ -13,13 +15,15 @@ import { PaywallHero } from './PaywallHero';
 import { PlanPicker } from './PlanPicker';
 import { RenewalTerms } from './RenewalTerms';
 
-// A shorter window drops the artwork and lists the plans first, so that both prices are in view.
-const MIN_FULL_LAYOUT_HEIGHT = 780;
+// A shorter safe area drops the artwork and lists the plans first, so that both prices are in view.
+const MIN_FULL_LAYOUT_HEIGHT = 750;
 
 export function OffersView({ destination }) {
   const styles = useStyles();
   const isTextLarge = useLargeText();
-  const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
+  const insets = useSafeAreaInsets();
+  const safeAreaHeight = useWindowDimensions().height - insets.top - insets.bottom;
+  const isCompact = safeAreaHeight < MIN_FULL_LAYOUT_HEIGHT;
   const { plans, reloadPlans } = usePlans();
   const { runningAction, notice, buyPlan, restorePurchase } = useCheckout();
   const [selectedProductId, setSelectedProductId] = useState(null);
@@ -30,14 +34,17 @@ export function OffersView({ destination }) {
   const actions = (
     <View style={styles.actions}>
       {notice && <Notice {...notice} style={styles.notice} />}
-      {selectedPlan && (
-        <Button
-          label={`Buy for ${selectedPlan.displayPrice} a ${selectedPlan.period}`}
-          isLoading={runningAction === 'purchase'}
-          disabled={isBusy}
-          onPress={() => buyPlan(selectedPlan)}
-        />
-      )}
+      <AppText variant="caption" color="textBody" align="center" style={styles.renewalNote}>
+        Renews automatically until you cancel
+      </AppText>
+      <Button
+        label={
+          selectedPlan ? `Buy for ${selectedPlan.displayPrice} a ${selectedPlan.period}` : 'Buy'
+        }
+        isLoading={runningAction === 'purchase'}
+        disabled={isBusy || !selectedPlan}
+        onPress={() => buyPlan(selectedPlan)}
+      />
       <Button
         label="Restore purchase"
         variant="text"
@@ -69,5 +76,6 @@ export function OffersView({ destination }) {
 
 const useStyles = createStylesHook(({ spacing }) => ({
   actions: { gap: spacing.xs, marginBottom: -spacing.sm },
-  notice: { marginBottom: spacing.sm },
+  notice: { marginBottom: spacing.xs },
+  renewalNote: { marginBottom: spacing.xs },
 }));

@@ -8,6 +8,8 @@ import { Card } from '../../../components/Card';
 import { createStylesHook } from '../../../theme/createStylesHook';
 import { useTheme } from '../../../theme/useTheme';
 
+export const PLAN_CARD_MIN_HEIGHT = 60;
+
 export function PlanCard({ plan, isSelected, disabled, onPress }) {
   const { colors } = useTheme();
   const styles = useStyles();
@@ -47,7 +49,7 @@ const useStyles = createStylesHook(({ colors, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    minHeight: 60,
+    minHeight: PLAN_CARD_MIN_HEIGHT,
     padding: spacing.md,
     borderWidth: 2,
     borderColor: colors.surface,

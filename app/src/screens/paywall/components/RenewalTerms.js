@@ -13,8 +13,8 @@ export function RenewalTerms() {
   return (
     <View>
       <AppText variant="caption" color="textSecondary" align="center">
-        Charged to your store account today. Renews automatically unless you cancel in the store at
-        least 24 hours before. Free classes and check-ins need no subscription.
+        Charged to your store account today. To stop a renewal, cancel in the store at least 24
+        hours before it. The free classes need no subscription.
       </AppText>
       <View style={styles.links}>
         <TextLink label="Terms of use" onPress={() => openDocument('terms')} />
