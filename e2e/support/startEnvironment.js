@@ -17,7 +17,7 @@ const PHONE_OPTIONS = { viewport: { width: 390, height: 844 }, locale: 'en-GB' }
 export async function startEnvironment() {
   const cleanups = [];
 
-  async function stop() {
+  async function runCleanups() {
     while (cleanups.length > 0) {
       await cleanups.pop()();
     }
@@ -51,9 +51,9 @@ export async function startEnvironment() {
       return page;
     };
 
-    return { server, previewUrl, openApp, stop };
+    return { server, previewUrl, openApp, stop: runCleanups };
   } catch (error) {
-    await stop();
+    await runCleanups();
     throw error;
   }
 }

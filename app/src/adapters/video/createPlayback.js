@@ -44,7 +44,7 @@ export function createPlayback({ getSource, shouldRetrySilently }) {
   }
 
   function handleFailure() {
-    unload();
+    unloadVideo();
     setStatus('failed');
   }
 
@@ -53,9 +53,9 @@ export function createPlayback({ getSource, shouldRetrySilently }) {
     if (!state.isPaused) video.play();
   }
 
-  async function load({ isRetry = false } = {}) {
+  async function loadVideo({ isRetry = false } = {}) {
     if (state.status === 'ended') return;
-    unload();
+    unloadVideo();
     setStatus('loading');
     const expectedLoadId = loadId;
     const canRetry = shouldRetrySilently && !isRetry;
@@ -64,12 +64,12 @@ export function createPlayback({ getSource, shouldRetrySilently }) {
       if (loadId !== expectedLoadId) return;
       video = openVideo(source);
       setState({ player: video.player });
-      video.observe({
+      video.observeEvents({
         onLoad: handleLoad,
         onStatusChange: setStatus,
         onPauseChange: (isPaused) => setState({ isPaused }),
         onPosition: (positionSec) => setProgress(recordPlaybackPosition(progress, positionSec)),
-        onError: canRetry ? () => load({ isRetry: true }) : handleFailure,
+        onError: canRetry ? () => loadVideo({ isRetry: true }) : handleFailure,
       });
     } catch {
       if (loadId === expectedLoadId) handleFailure();
@@ -77,7 +77,7 @@ export function createPlayback({ getSource, shouldRetrySilently }) {
   }
 
   /** Releases the native player and cancels a pending load. */
-  function unload() {
+  function unloadVideo() {
     loadId += 1;
     clearTimeout(loadingTimer);
     setState({ player: null });
@@ -86,8 +86,8 @@ export function createPlayback({ getSource, shouldRetrySilently }) {
   }
 
   return {
-    load,
-    unload,
+    loadVideo,
+    unloadVideo,
     getState: () => state,
     getWatchedSec: () => getWatchedSec(progress),
     subscribe(listener) {
@@ -105,7 +105,7 @@ export function createPlayback({ getSource, shouldRetrySilently }) {
     replay() {
       setProgress(recordSeek(progress, 0));
       setState({ status: 'loading', isPaused: false });
-      load();
+      loadVideo();
     },
     seek(positionSec) {
       setProgress(recordSeek(progress, positionSec));

@@ -16,7 +16,7 @@ export function openVideo(source) {
    * Calls onLoad once, when the video can first be controlled. onStatusChange receives 'loading',
    * 'ready' or, once, 'ended'.
    */
-  function observe({ onLoad, onStatusChange, onPauseChange, onPosition, onError }) {
+  function observeEvents({ onLoad, onStatusChange, onPauseChange, onPosition, onError }) {
     function handleReady() {
       if (!isLoaded) {
         isLoaded = true;
@@ -66,7 +66,7 @@ export function openVideo(source) {
 
   return {
     player,
-    observe,
+    observeEvents,
     play() {
       if (isControllable()) player.play();
     },

@@ -10,8 +10,8 @@ export function useBreathingTimer() {
   const [elapsedSec, setElapsedSec] = useState(0);
   const [isPaused, setIsPaused] = useState(false);
 
-  const pause = useCallback(() => setIsPaused(true), []);
-  useInterruption(pause);
+  const pauseTimer = useCallback(() => setIsPaused(true), []);
+  useInterruption(pauseTimer);
 
   useEffect(() => {
     if (isPaused) return undefined;
@@ -20,10 +20,10 @@ export function useBreathingTimer() {
   }, [isPaused]);
 
   // Nobody holds half a breath through a pause, so the interrupted breath restarts.
-  function resume() {
+  function resumeTimer() {
     setElapsedSec(getBreathStartSec(elapsedSec));
     setIsPaused(false);
   }
 
-  return { step: getBreathingStep(elapsedSec), isPaused, pause, resume };
+  return { step: getBreathingStep(elapsedSec), isPaused, pauseTimer, resumeTimer };
 }

@@ -19,14 +19,14 @@ export function usePlayback(videoClass) {
 
   useFocusEffect(
     useCallback(() => {
-      playback.load();
-      return playback.unload;
+      playback.loadVideo();
+      return playback.unloadVideo;
     }, [playback]),
   );
 
   useFocusEffect(
     useCallback(() => {
-      if (isOnline && playback.getState().status === 'failed') playback.load();
+      if (isOnline && playback.getState().status === 'failed') playback.loadVideo();
     }, [isOnline, playback]),
   );
 

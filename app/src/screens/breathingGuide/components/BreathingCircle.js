@@ -36,10 +36,14 @@ export function BreathingCircle({ phase, children }) {
   }, [expansion, phase]);
 
   function getLayerStyle({ scales, opacity }) {
-    const interpolate = (outputRange) => expansion.interpolate({ inputRange: [0, 1], outputRange });
+    const interpolateExpansion = (outputRange) =>
+      expansion.interpolate({ inputRange: [0, 1], outputRange });
     return isMotionReduced
-      ? { opacity: interpolate([opacity * 0.4, opacity]), transform: [{ scale: scales[1] }] }
-      : { opacity, transform: [{ scale: interpolate(scales) }] };
+      ? {
+          opacity: interpolateExpansion([opacity * 0.4, opacity]),
+          transform: [{ scale: scales[1] }],
+        }
+      : { opacity, transform: [{ scale: interpolateExpansion(scales) }] };
   }
 
   return (

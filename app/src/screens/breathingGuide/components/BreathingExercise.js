@@ -32,7 +32,7 @@ const METRICS = [
 ];
 
 export function BreathingExercise({ onComplete }) {
-  const { step, isPaused, pause, resume } = useBreathingTimer();
+  const { step, isPaused, pauseTimer, resumeTimer } = useBreathingTimer();
   const hasEnded = step === null;
   const phase = isPaused ? 'paused' : step?.phase;
 
@@ -53,7 +53,7 @@ export function BreathingExercise({ onComplete }) {
         <IconButton
           icon={isPaused ? Play : Pause}
           label={isPaused ? 'Resume' : 'Pause'}
-          onPress={isPaused ? resume : pause}
+          onPress={isPaused ? resumeTimer : pauseTimer}
           variant="onPrimary"
           size={64}
           isFilled

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
@@ -22,6 +22,8 @@ export function ClassPlayer({ videoClass }) {
   const prompt = usePostClassPrompt(useSessionRecorder(videoClass.id, playback));
   const status = usePlaybackState(playback, (state) => state.status);
   const [areDetailsOpen, setAreDetailsOpen] = useState(false);
+  // The first commit holds only the surface, so the video loads while the overlay renders.
+  const isOverlayMounted = useDeferredValue(true, false);
   const hasFailed = status === 'failed' || (status === 'loading' && !isOnline);
   const hasCrisisLine = videoClass.concerns.includes('panic');
 
@@ -32,7 +34,7 @@ export function ClassPlayer({ videoClass }) {
 
   function retryPlayback() {
     playback.play();
-    playback.load();
+    playback.loadVideo();
   }
 
   function replayClass() {
@@ -64,8 +66,8 @@ export function ClassPlayer({ videoClass }) {
     <View style={styles.screen}>
       <StatusBar style="light" />
       <VideoSurface playback={playback} posterPath={hasFailed ? videoClass.thumbPath : null} />
-      <PlayerHeader videoClass={videoClass} onOpenDetails={openDetails} />
-      {renderPanel()}
+      {isOverlayMounted && <PlayerHeader videoClass={videoClass} onOpenDetails={openDetails} />}
+      {isOverlayMounted && renderPanel()}
       {areDetailsOpen && (
         <ClassDetails videoClass={videoClass} onClose={() => setAreDetailsOpen(false)} />
       )}
