@@ -2,6 +2,8 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 export const HOME_CHECK_IN_WINDOW_MS = 30 * millisecondsInMinute;
 const MOOD_BEFORE_WINDOW_MS = 2 * millisecondsInHour;
+// now can lag by a minute, and another phone's clock can be slightly ahead.
+const MAX_CLOCK_SKEW_MS = 5 * millisecondsInMinute;
 const LOWEST_MOOD = 1;
 const HIGHEST_STRESS = 5;
 
@@ -10,13 +12,17 @@ export function getAnsweredAt(checkIn) {
   return checkIn.updatedAt ?? checkIn.at;
 }
 
-/** Returns the most recently answered CheckIn, or null. UTC ISO strings sort chronologically. */
-export function getLatestCheckIn(checkIns) {
+/**
+ * Returns the most recently answered CheckIn, or null. UTC ISO strings sort chronologically.
+ * One dated after now came from a wrong clock, and is skipped so that it hides no later answer.
+ */
+export function getLatestCheckIn(checkIns, now) {
+  const maxAnsweredAt = new Date(now.getTime() + MAX_CLOCK_SKEW_MS).toISOString();
   let latestCheckIn = null;
   let latestAnsweredAt = '';
   for (const checkIn of checkIns) {
     const answeredAt = getAnsweredAt(checkIn);
-    if (answeredAt >= latestAnsweredAt) {
+    if (answeredAt >= latestAnsweredAt && answeredAt <= maxAnsweredAt) {
       latestCheckIn = checkIn;
       latestAnsweredAt = answeredAt;
     }
@@ -26,7 +32,7 @@ export function getLatestCheckIn(checkIns) {
 
 /** Returns the latest CheckIn when it was answered at most windowMs before now, else null. */
 export function getRecentCheckIn({ checkIns, now, windowMs }) {
-  const checkIn = getLatestCheckIn(checkIns);
+  const checkIn = getLatestCheckIn(checkIns, now);
   return checkIn && now - Date.parse(getAnsweredAt(checkIn)) <= windowMs ? checkIn : null;
 }
 

@@ -41,7 +41,28 @@ test('an overwritten check-in is the latest when it was answered last', () => {
     buildCheckIn('2026-03-10T11:40:00.000Z', { mood: 2, source: 'postClass' }),
   ];
 
-  assert.equal(getLatestCheckIn(checkIns).mood, 5);
+  assert.equal(getLatestCheckIn(checkIns, now).mood, 5);
+});
+
+test('a check-in made while the clock was a year ahead does not hide the following one', () => {
+  const checkIns = [
+    buildCheckIn('2026-03-10T11:30:00.000Z', { mood: 5 }),
+    buildCheckIn('2027-03-09T09:00:00.000Z', { mood: 1 }),
+  ];
+
+  assert.equal(getLatestCheckIn(checkIns, now).mood, 5);
+});
+
+test('a check-in from a phone whose clock is 2 minutes ahead is the latest', () => {
+  const checkIn = buildCheckIn('2026-03-10T12:02:00.000Z');
+
+  assert.equal(getLatestCheckIn([checkIn], now), checkIn);
+});
+
+test('moodBefore is null when the only mood is dated tomorrow', () => {
+  const checkIns = [buildCheckIn('2026-03-11T12:00:00.000Z')];
+
+  assert.equal(getMoodBefore({ checkIns, sessions: [], now }), null);
 });
 
 test('moodBefore is the mood of a check-in from 2 hours ago', () => {

@@ -4,7 +4,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { selectNow } from '../device/selectors';
 
 export const selectCheckIns = (state) => state.checkIns.items;
-export const selectLatestCheckIn = createSelector([selectCheckIns], getLatestCheckIn);
+export const selectLatestCheckIn = createSelector([selectCheckIns, selectNow], getLatestCheckIn);
 
 /** True for 30 minutes after an answer, during which Home does not ask again. */
 export const selectHasCurrentCheckIn = createSelector(
