@@ -135,6 +135,16 @@ describe('code entry', () => {
     expect(await screen.findByText(ONBOARDING_TITLE)).toBeOnTheScreen();
   });
 
+  test('replaces the digits typed so far with a pasted code', async () => {
+    await launchApp();
+    const code = await openCodeEntry(createEmail());
+    await enterCode('12');
+
+    await enterCode(`12${code}`);
+
+    expect(await screen.findByText(ONBOARDING_TITLE)).toBeOnTheScreen();
+  });
+
   test('clears a wrong code and says why', async () => {
     await launchApp();
     const code = await openCodeEntry(createEmail());
@@ -176,6 +186,16 @@ describe('code entry', () => {
 
     expect(screen.getByText(/^Send a new code in \d+ sec/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
+  });
+
+  test('offers a resend when the clock is set back during the cooldown', async () => {
+    await launchApp();
+    await openCodeEntry(createEmail());
+
+    jest.setSystemTime(Date.now() - 3_600_000);
+    act(() => jest.advanceTimersByTime(30_000));
+
+    expect(screen.getByRole('button', { name: 'Send a new code' })).toBeOnTheScreen();
   });
 
   test('signs in with a code that was resent after the cooldown', async () => {

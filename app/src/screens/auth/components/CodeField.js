@@ -10,9 +10,14 @@ export const CODE_LENGTH = 6;
 const LABEL = `${CODE_LENGTH}-digit code`;
 const WHOLE_CODE_PATTERN = new RegExp(`\\d{${CODE_LENGTH}}`);
 
-/** text is typed digits, a pasted code with separators, or a pasted sentence that holds the code. */
-function extractCode(text) {
-  return text.match(WHOLE_CODE_PATTERN)?.[0] ?? text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+/**
+ * text is typed digits, a pasted code with separators, or a pasted sentence that holds the code.
+ * A whole code that is pasted after previousValue replaces it.
+ */
+function extractCode(text, previousValue) {
+  const appendedText = text.startsWith(previousValue) ? text.slice(previousValue.length) : text;
+  const wholeCode = appendedText.match(WHOLE_CODE_PATTERN)?.[0];
+  return wholeCode ?? text.replace(/\D/g, '').slice(0, CODE_LENGTH);
 }
 
 /** One input covers the digit boxes, so paste, autofill and screen readers see a single field. */
@@ -43,7 +48,7 @@ export function CodeField({ value, error, onChange }) {
         <TextInput
           accessibilityLabel={LABEL}
           value={value}
-          onChangeText={(text) => onChange(extractCode(text))}
+          onChangeText={(text) => onChange(extractCode(text, value))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           autoFocus

@@ -17,7 +17,8 @@ export function ResendButton({ isLoading, onPress }) {
     // Timers pause while the member is in their mail app, so each tick reads the clock.
     const startedAtMs = Date.now();
     const intervalId = setInterval(() => {
-      const elapsedSec = Math.round((Date.now() - startedAtMs) / millisecondsInSecond);
+      // Without Math.abs, a clock that is set back an hour would add an hour to the countdown.
+      const elapsedSec = Math.round(Math.abs(Date.now() - startedAtMs) / millisecondsInSecond);
       setRemainingSec(COOLDOWN_SEC - elapsedSec);
       if (elapsedSec >= COOLDOWN_SEC) {
         clearInterval(intervalId);
