@@ -5,7 +5,7 @@ import { upsertCheckIn } from '@leeway/server/src/checkIns/queries.js';
 import { runInTransaction } from '@leeway/server/src/database/transaction.js';
 import { upsertFavourite } from '@leeway/server/src/favourites/queries.js';
 import {
-  findProfile,
+  getProfile,
   insertEmptyProfile,
   updateProfile,
 } from '@leeway/server/src/profile/queries.js';
@@ -54,7 +54,7 @@ function seedMember(database, { email, profile, history = {}, now }) {
   return runInTransaction(database, async (client) => {
     const accountId = await findOrCreateAccount(client, email, now);
     await insertEmptyProfile(client, accountId);
-    const { coachId } = await findProfile(client, accountId);
+    const { coachId } = await getProfile(client, accountId);
     if (coachId === null) {
       await updateProfile(client, accountId, profile, now);
       await insertHistory(client, accountId, history);

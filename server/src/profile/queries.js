@@ -1,4 +1,5 @@
 import { DEFAULT_REMINDERS } from '@leeway/domain';
+import { ApiError } from '../http/errors.js';
 
 /** Creates the Profile of an account that has none. */
 export async function insertEmptyProfile(database, accountId) {
@@ -8,7 +9,8 @@ export async function insertEmptyProfile(database, accountId) {
   );
 }
 
-export async function findProfile(database, accountId) {
+/** Throws unauthorized when the account was deleted after the request was authenticated. */
+export async function getProfile(database, accountId) {
   const { rows } = await database.query(
     `SELECT id, id AS "authSubject", created_at AS "createdAt", concerns, causes,
             coach_id AS "coachId", timezone, reminders, health_connected AS "healthConnected",
@@ -17,7 +19,10 @@ export async function findProfile(database, accountId) {
      WHERE account_id = $1`,
     [accountId],
   );
-  return rows[0] ?? null;
+  if (rows.length === 0) {
+    throw new ApiError('unauthorized');
+  }
+  return rows[0];
 }
 
 /**

@@ -1,12 +1,12 @@
 import { Router } from 'express';
-import { findProfile, updateProfile } from './queries.js';
+import { getProfile, updateProfile } from './queries.js';
 import { profileSchema } from './schemas.js';
 
 export function createProfileRouter({ database, clock }) {
   const router = Router();
 
   router.get('/profile', async (request, response) => {
-    response.json(await findProfile(database, request.accountId));
+    response.json(await getProfile(database, request.accountId));
   });
 
   router.put('/profile', async (request, response) => {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import { grantFakeSubscription } from '../../../dev/server/fakeStoreVerifier.js';
 import { deleteAccount } from '../../src/account/deleteAccount.js';
+import { exportAccount } from '../../src/account/exportAccount.js';
 import { publishCatalog } from '../../src/catalog/publishCatalog.js';
 import { runInTransaction } from '../../src/database/transaction.js';
 import {
@@ -125,5 +126,27 @@ describe('DELETE /account', () => {
     });
 
     assert.equal(await statusPromise, 401);
+  });
+
+  test('makes a GET /profile that was already authenticated return 401', async () => {
+    const { api, email } = await server.signIn();
+
+    const { statusPromise } = await runInTransaction(database, async (client) => {
+      await deleteAccount(client, { email, signingSecret });
+      await client.query('LOCK TABLE profiles');
+      const statusPromise = api.get('/profile').then((response) => response.status);
+      await waitForBlockedQuery(database);
+      return { statusPromise };
+    });
+
+    assert.equal(await statusPromise, 401);
+  });
+
+  test('makes an export that was already authenticated fail as unauthorized', async () => {
+    const { api, authSubject } = await server.signIn();
+
+    await api.delete('/account').expect(204);
+
+    await assert.rejects(exportAccount(database, authSubject), { code: 'unauthorized' });
   });
 });
