@@ -20,7 +20,6 @@ const MEDIA_DIRECTORY = fileURLToPath(new URL('../../.output/media', import.meta
 function serveDevEntry({ apiPort, metroPort }) {
   console.log(`Preview: http://localhost:${metroPort}`);
   console.log("Stand-in controls: beside the preview, at /#controls, or in a phone's dev menu");
-  printQrCode(`http://${getLanHost()}:${metroPort}`);
   const environment = { EXPO_PUBLIC_API_PORT: apiPort };
   return runMetro({ projectDirectory: DEV_DIRECTORY, port: metroPort, environment });
 }
@@ -53,6 +52,7 @@ await runCommand(async () => {
     await publishStarterLibrary({ database: server.database, mediaDirectory: MEDIA_DIRECTORY });
     await seedTestLogins(server.database);
 
+    printQrCode(`http://${getLanHost()}:${metroPort}`);
     printTestLogins();
     console.log(`API:     ${server.url}`);
     const serveEntry = options.device ? serveProductionEntry : serveDevEntry;

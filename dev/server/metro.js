@@ -6,12 +6,19 @@ import { CommandError } from '@leeway/server/src/commands/runCommand.js';
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 
+// Without these, Expo calls its API and downloads the desktop build of React Native DevTools.
+const OFFLINE_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+
 /** Runs Metro in this terminal until it exits or this process receives a stop signal. */
 export async function runMetro({ projectDirectory, port, environment }) {
   const metroProcess = spawn(
     process.execPath,
     [EXPO_CLI_PATH, 'start', '--dev-client', '--port', String(port)],
-    { cwd: projectDirectory, env: { ...environment, ...process.env }, stdio: 'inherit' },
+    {
+      cwd: projectDirectory,
+      env: { ...OFFLINE_ENVIRONMENT, ...environment, ...process.env },
+      stdio: 'inherit',
+    },
   );
   STOP_SIGNALS.forEach((signal) => process.on(signal, () => metroProcess.kill()));
 

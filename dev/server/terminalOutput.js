@@ -16,12 +16,7 @@ export function printTestLogins() {
   console.log();
 }
 
-/** Expo prints this code itself, but only when it runs interactively. */
 export function printQrCode(metroUrl) {
-  if (!process.stdout.isTTY || process.env.CI || process.env.EXPO_UNSTABLE_HEADLESS) {
-    console.log(`\nScan to open ${metroUrl} in a development build:`);
-    qrcode.generate(`${DEVELOPMENT_BUILD_URL}?url=${encodeURIComponent(metroUrl)}`, {
-      small: true,
-    });
-  }
+  console.log(`\nScan to open ${metroUrl} in a development build:`);
+  qrcode.generate(`${DEVELOPMENT_BUILD_URL}?url=${encodeURIComponent(metroUrl)}`, { small: true });
 }
