@@ -1,4 +1,4 @@
-/** Resolves to { items, cursor, hasMore }: the records written after cursor, which may be null. */
+/** Resolves to { items, cursor, hasMore, totalCount }. A null cursor selects the first page. */
 function fetchPage(httpClient, path, cursor) {
   const query = cursor === null ? '' : `?cursor=${encodeURIComponent(cursor)}`;
   return httpClient.sendRequest('GET', path + query);

@@ -1,17 +1,23 @@
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { runInSnapshot } from '../database/transaction.js';
-import { getCatalogUpdatedAt, listCatalogRecords } from './queries.js';
+import { getCatalogUpdatedAt, hasCatalogPublish, listCatalogRecords } from './queries.js';
 
 const MAX_ENTRY_COUNT = 16;
 
 const gzipText = promisify(gzip);
 
+async function readCatalog(client, updatedSince) {
+  const records = await listCatalogRecords(client, updatedSince);
+  const syncedAt = await getCatalogUpdatedAt(client);
+  if (updatedSince && !(await hasCatalogPublish(client, updatedSince))) {
+    return { ...records, syncedAt, needsFullSync: true };
+  }
+  return { ...records, syncedAt };
+}
+
 async function buildGzippedCatalog(database, updatedSince) {
-  const catalog = await runInSnapshot(database, async (client) => ({
-    ...(await listCatalogRecords(client, updatedSince)),
-    syncedAt: await getCatalogUpdatedAt(client),
-  }));
+  const catalog = await runInSnapshot(database, (client) => readCatalog(client, updatedSince));
   return gzipText(JSON.stringify(catalog));
 }
 

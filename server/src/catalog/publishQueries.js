@@ -63,4 +63,5 @@ export async function writeCatalogRecords(client, { coaches, classes, series }, 
   await upsertClasses(client, classes, updatedAt);
   await upsertSeries(client, series, updatedAt);
   await client.query('UPDATE catalog_state SET updated_at = $1', [updatedAt]);
+  await client.query('INSERT INTO catalog_publishes (published_at) VALUES ($1)', [updatedAt]);
 }

@@ -7,6 +7,14 @@ export async function getCatalogUpdatedAt(database) {
   return rows[0].updatedAt.toISOString();
 }
 
+export async function hasCatalogPublish(database, publishedAt) {
+  const { rowCount } = await database.query(
+    'SELECT FROM catalog_publishes WHERE published_at = $1',
+    [publishedAt],
+  );
+  return rowCount > 0;
+}
+
 /** Returns the records changed after updatedSince, in order of first publication. */
 export async function listCatalogRecords(database, updatedSince = '-infinity') {
   const coaches = await database.query(

@@ -28,3 +28,11 @@ export async function listCheckIns(database, accountId, { afterRevision, limit }
   );
   return rows;
 }
+
+export async function countCheckIns(database, accountId) {
+  const { rows } = await database.query(
+    'SELECT count(*)::integer AS "rowCount" FROM check_ins WHERE account_id = $1',
+    [accountId],
+  );
+  return rows[0].rowCount;
+}

@@ -1,7 +1,7 @@
 import compression from 'compression';
 import { Router } from 'express';
 import { createPageHandler } from '../sync/paging.js';
-import { listCheckIns, upsertCheckIn } from './queries.js';
+import { countCheckIns, listCheckIns, upsertCheckIn } from './queries.js';
 import { checkInSchema } from './schemas.js';
 
 export function createCheckInRouter({ database }) {
@@ -12,7 +12,11 @@ export function createCheckInRouter({ database }) {
     response.sendStatus(204);
   });
 
-  router.get('/check-ins', compression(), createPageHandler(database, listCheckIns));
+  router.get(
+    '/check-ins',
+    compression(),
+    createPageHandler(database, { listRows: listCheckIns, countRows: countCheckIns }),
+  );
 
   return router;
 }

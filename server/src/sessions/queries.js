@@ -43,3 +43,11 @@ export async function listSessions(database, accountId, { afterRevision, limit }
   );
   return rows;
 }
+
+export async function countSessions(database, accountId) {
+  const { rows } = await database.query(
+    'SELECT count(*)::integer AS "rowCount" FROM sessions WHERE account_id = $1',
+    [accountId],
+  );
+  return rows[0].rowCount;
+}

@@ -1,7 +1,7 @@
 import compression from 'compression';
 import { Router } from 'express';
 import { createPageHandler } from '../sync/paging.js';
-import { listSessions, upsertSession } from './queries.js';
+import { countSessions, listSessions, upsertSession } from './queries.js';
 import { sessionSchema } from './schemas.js';
 
 export function createSessionRouter({ database }) {
@@ -12,7 +12,11 @@ export function createSessionRouter({ database }) {
     response.sendStatus(204);
   });
 
-  router.get('/sessions', compression(), createPageHandler(database, listSessions));
+  router.get(
+    '/sessions',
+    compression(),
+    createPageHandler(database, { listRows: listSessions, countRows: countSessions }),
+  );
 
   return router;
 }

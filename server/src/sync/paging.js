@@ -30,9 +30,10 @@ export function omitRevision(row) {
 
 /**
  * Returns the route handler of a paged list.
- * listRows(database, accountId, { afterRevision, limit }) returns rows in revision order.
+ * listRows(database, accountId, { afterRevision, limit }) returns rows in revision order, and
+ * countRows(database, accountId) counts all of the account's rows.
  */
-export function createPageHandler(database, listRows) {
+export function createPageHandler(database, { listRows, countRows }) {
   return async function sendPage(request, response) {
     const { cursor } = pageQuerySchema.parse(request.query);
     const afterRevision = cursor || ALL_RECORDS.afterRevision;
@@ -43,6 +44,7 @@ export function createPageHandler(database, listRows) {
       items: pageRows.map(omitRevision),
       cursor: pageRows.at(-1)?.revision ?? afterRevision,
       hasMore: rows.length > PAGE_SIZE,
+      totalCount: await countRows(database, request.accountId),
     });
   };
 }

@@ -107,6 +107,23 @@ test("a publish reaches phones after the database's clock has moved back", async
   assert.deepEqual(listTitles(await getCatalog(syncedAt)), ['Renamed class', 'Renamed series']);
 });
 
+test('the syncedAt of an earlier publish needs no full sync', async () => {
+  const { syncedAt } = await getCatalog();
+
+  await publishCatalog(database, UPDATE);
+
+  assert.equal((await getCatalog(syncedAt)).needsFullSync, undefined);
+});
+
+for (const [order, updatedSince] of [
+  ['before', '2020-01-01T00:00:00.000Z'],
+  ['after', '2099-01-01T00:00:00.000Z'],
+]) {
+  test(`another database's syncedAt from ${order} the last publish needs a full sync`, async () => {
+    assert.equal((await getCatalog(updatedSince)).needsFullSync, true);
+  });
+}
+
 test('a publish killed halfway leaves the previous catalog unchanged', async () => {
   await runWithSeriesLocked(async () => {
     const { child, exit } = startScript('server/tests/catalog/publishProcess.js', {

@@ -103,7 +103,12 @@ for (const { route, buildRecord, timeField, edit } of [
       await postRecord(member, buildRecord());
       const { cursor } = await getPage(member, route);
 
-      assert.deepEqual(await getPage(member, route, cursor), { items: [], cursor, hasMore: false });
+      assert.deepEqual(await getPage(member, route, cursor), {
+        items: [],
+        cursor,
+        hasMore: false,
+        totalCount: 1,
+      });
     });
 
     for (const [condition, instant, localDate] of [

@@ -5,7 +5,7 @@ export async function dumpTables(database) {
   );
   const dump = {};
   for (const { tablename } of tables) {
-    const { rows } = await database.query(`SELECT * FROM ${tablename} ORDER BY 1, 2`);
+    const { rows } = await database.query(`SELECT * FROM ${tablename} ORDER BY ${tablename}`);
     dump[tablename] = JSON.stringify(rows);
   }
   return dump;

@@ -4,13 +4,14 @@ function excludeWithdrawn(records) {
   return records.filter((record) => !record.isWithdrawn);
 }
 
-export const selectCoaches = (state) => state.catalog.coaches;
 export const selectHasCatalog = (state) => state.catalog.syncedAt !== null;
 
 /** Includes withdrawn records, which history still refers to. */
+const selectAllCoaches = (state) => state.catalog.coaches;
 export const selectAllClasses = (state) => state.catalog.classes;
 export const selectAllSeries = (state) => state.catalog.series;
 
+export const selectCoaches = createSelector([selectAllCoaches], excludeWithdrawn);
 export const selectPublishedClasses = createSelector([selectAllClasses], excludeWithdrawn);
 export const selectPublishedSeries = createSelector([selectAllSeries], excludeWithdrawn);
 
@@ -21,7 +22,7 @@ export const selectClassesById = createSelector([selectAllClasses], (classes) =>
 export const selectClassById = (state, classId) => selectClassesById(state)[classId];
 
 export const selectCoachById = (state, coachId) =>
-  selectCoaches(state).find(({ id }) => id === coachId);
+  selectAllCoaches(state).find(({ id }) => id === coachId);
 
 export const selectSeriesById = (state, seriesId) =>
   selectAllSeries(state).find(({ id }) => id === seriesId);

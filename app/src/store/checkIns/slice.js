@@ -1,5 +1,3 @@
 import { createHistorySlice } from '../history/createHistorySlice';
 
 export const checkInsSlice = createHistorySlice({ name: 'checkIns', timeField: 'at' });
-
-export const { recordSaved: checkInSaved } = checkInsSlice.actions;

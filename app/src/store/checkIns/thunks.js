@@ -3,10 +3,18 @@ import { randomUUID } from 'expo-crypto';
 
 import { fetchCheckInPage } from '../../services/historyApi';
 import { selectTimezone } from '../device/selectors';
-import { pullHistory } from '../history/pullHistory';
-import { saveAndQueue } from '../syncQueue/thunks';
+import { createHistoryThunks } from '../history/createHistoryThunks';
 import { selectCheckIns } from './selectors';
-import { checkInSaved, checkInsSlice } from './slice';
+import { checkInsSlice } from './slice';
+
+const { saveRecord, pullRecords } = createHistoryThunks({
+  slice: checkInsSlice,
+  fetchPage: fetchCheckInPage,
+  operation: 'postCheckIn',
+  recordKeyPrefix: 'checkIn:',
+});
+
+export const pullCheckIns = pullRecords;
 
 /** source is 'home' or 'postClass'. A Home check-in overwrites one from the last 30 minutes. */
 export function submitCheckIn({ mood, stress, source }) {
@@ -24,11 +32,6 @@ export function submitCheckIn({ mood, stress, source }) {
       source,
       updatedAt: getNextUpdatedAt(previousCheckIn, now),
     };
-    const recordKey = `checkIn:${checkIn.id}`;
-    dispatch(saveAndQueue(checkInSaved(checkIn), { operation: 'postCheckIn', recordKey }));
+    dispatch(saveRecord(checkIn));
   };
-}
-
-export function pullCheckIns() {
-  return pullHistory(checkInsSlice, fetchCheckInPage);
 }

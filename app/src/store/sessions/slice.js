@@ -1,5 +1,3 @@
 import { createHistorySlice } from '../history/createHistorySlice';
 
 export const sessionsSlice = createHistorySlice({ name: 'sessions', timeField: 'startedAt' });
-
-export const { recordSaved: sessionSaved } = sessionsSlice.actions;

@@ -5,11 +5,19 @@ import { fetchSessionPage } from '../../services/historyApi';
 import { selectClassById } from '../catalog/selectors';
 import { selectCheckIns } from '../checkIns/selectors';
 import { selectTimezone } from '../device/selectors';
-import { pullHistory } from '../history/pullHistory';
+import { createHistoryThunks } from '../history/createHistoryThunks';
 import { completeSeriesDays } from '../seriesProgress/thunks';
-import { saveAndQueue } from '../syncQueue/thunks';
 import { selectSessionById, selectSessions } from './selectors';
-import { sessionSaved, sessionsSlice } from './slice';
+import { sessionsSlice } from './slice';
+
+const { saveRecord, pullRecords } = createHistoryThunks({
+  slice: sessionsSlice,
+  fetchPage: fetchSessionPage,
+  operation: 'postSession',
+  recordKeyPrefix: 'session:',
+});
+
+export const pullSessions = pullRecords;
 
 /** Returns a new Session for classId that starts now. It is not stored until saveSession. */
 export function createSession(classId) {
@@ -46,16 +54,11 @@ export function saveSession(sessionFields) {
       completed: isSessionCompleted({ watchedSec: sessionFields.watchedSec, durationSec }),
       updatedAt: getNextUpdatedAt(previousSession, new Date()),
     };
-    const recordKey = `session:${session.id}`;
-    dispatch(saveAndQueue(sessionSaved(session), { operation: 'postSession', recordKey }));
+    dispatch(saveRecord(session));
 
     // One Session completes one day, even when the following day has the same class.
     const isNewlyCompleted = session.completed && !previousSession?.completed;
     const completedSeriesIds = isNewlyCompleted ? dispatch(completeSeriesDays(session)) : [];
     return { session, completedSeriesIds };
   };
-}
-
-export function pullSessions() {
-  return pullHistory(sessionsSlice, fetchSessionPage);
 }

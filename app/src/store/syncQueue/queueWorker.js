@@ -3,7 +3,7 @@ import { ApiError, isRefusal } from '../../services/errors';
 import { selectIsSignedIn } from '../account/selectors';
 import { OPERATIONS } from './operations';
 import { selectQueuedWrites } from './selectors';
-import { writeDeferred, writeDequeued } from './slice';
+import { writeDeferred, writeDequeued, writeRefused } from './slice';
 
 const INITIAL_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 30_000;
@@ -21,7 +21,7 @@ export function createQueueWorker({ store, services }) {
   }
 
   /** Resolves to true when the server answered, whatever the status. */
-  async function sendItem({ id, operation, record }) {
+  async function sendItem({ id, operation, recordKey, record }) {
     const { sendRecord, label } = OPERATIONS[operation];
     try {
       await sendRecord(services.httpClient, record);
@@ -29,7 +29,7 @@ export function createQueueWorker({ store, services }) {
       return true;
     } catch (error) {
       if (isRefusal(error)) {
-        store.dispatch(writeDequeued(id));
+        store.dispatch(writeRefused({ id, recordKey }));
         showErrorToast(`${label} couldn’t be saved to your account.`);
       } else {
         store.dispatch(writeDeferred(id));
