@@ -101,6 +101,49 @@ test("a new time zone is written without undoing another phone's change", async 
   expect(profile).toMatchObject({ concerns: ['anger'], timezone: 'Asia/Tokyo' });
 });
 
+test("a new time zone does not defeat another phone's earlier change that arrives later", async () => {
+  const { store, member } = await launchSignedInStore();
+  await waitForEmptyQueue(store);
+  const updatedAt = new Date(Date.now() + 1000).toISOString();
+  setRegionSettings({ timeZone: 'Asia/Tokyo' });
+  returnToApp(Date.now() + 60_000);
+  await waitForSync(store);
+  await waitForEmptyQueue(store);
+
+  await member.sendRequest('PUT', '/profile', buildProfile({ concerns: ['anger'], updatedAt }));
+
+  expect((await member.fetchServerData()).profile.concerns).toEqual(['anger']);
+});
+
+test("after a change made with the clock years ahead, another phone's change still arrives", async () => {
+  const { store, member } = await launchSignedInStore();
+  const updatedAt = new Date().toISOString();
+  jest.setSystemTime(new Date('2099-01-01T00:00:00Z'));
+  store.dispatch(updateProfile({ concerns: ['panic'] }));
+  await waitForEmptyQueue(store);
+  await member.sendRequest('PUT', '/profile', buildProfile({ concerns: ['anger'], updatedAt }));
+
+  await store.dispatch(pullProfile());
+
+  expect(selectProfile(store.getState()).concerns).toEqual(['anger']);
+});
+
+test('a change that is made and sent while the Profile is in transit is kept', async () => {
+  const { store } = await launchSignedInStore();
+  interceptRequests(async ({ method, path }, forwardRequest) => {
+    const response = await forwardRequest();
+    if (method === 'GET' && path === '/profile') {
+      store.dispatch(updateProfile({ coachId: 'theo' }));
+      await waitForEmptyQueue(store);
+    }
+    return response;
+  });
+
+  await store.dispatch(pullProfile());
+
+  expect(selectProfile(store.getState()).coachId).toBe('theo');
+});
+
 test('fetching the Profile keeps a newer change that is still queued', async () => {
   const { store } = await launchSignedInStore();
   failWrites();

@@ -1,4 +1,3 @@
-import { isNewerRecord } from '@leeway/domain';
 import { createSlice } from '@reduxjs/toolkit';
 
 /** transient.deviceFields holds this device's values for healthConnected and pushToken. */
@@ -7,9 +6,7 @@ export const profileSlice = createSlice({
   initialState: { record: null, transient: { deviceFields: {} } },
   reducers: {
     profileSaved(state, { payload: profile }) {
-      if (isNewerRecord(profile, state.record)) {
-        state.record = profile;
-      }
+      state.record = profile;
     },
     deviceFieldsChanged(state, { payload: deviceFields }) {
       Object.assign(state.transient.deviceFields, deviceFields);
