@@ -1,6 +1,5 @@
 import { getCrisisLine, HELPLINE_DIRECTORY_URL } from '@leeway/domain';
 import { useLocales } from 'expo-localization';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Phone from 'lucide-react-native/icons/phone';
 import { Linking } from 'react-native';
 import Toast from 'react-native-toast-message';
@@ -11,9 +10,8 @@ import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
 const DIRECTORY_LINK = {
-  icon: LifeBuoy,
   url: HELPLINE_DIRECTORY_URL,
-  label: 'In crisis? Call your local emergency services, or visit findahelpline.com',
+  label: 'In crisis? Call your local emergency services, or\u00a0visit\u00a0findahelpline.com',
   failureText: { text1: 'The page couldn’t open', text2: 'Type findahelpline.com into a browser.' },
 };
 
@@ -52,8 +50,14 @@ export function CrisisLine({ isOnDark = false }) {
       onPress={openLink}
       style={styles.link}
     >
-      <Icon size={16} color={colors[color]} />
-      <AppText variant="label" color={color} maxFontSizeMultiplier={1.5} style={styles.label}>
+      {Icon && <Icon size={16} color={colors[color]} />}
+      <AppText
+        variant="label"
+        color={color}
+        align="center"
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -42,5 +42,6 @@ const useStyles = createStylesHook(({ colors, radius, spacing }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
+    paddingBottom: spacing.sm,
   },
 }));

@@ -8,6 +8,9 @@ import { createStylesHook } from '../../../theme/createStylesHook';
 import { useCues } from '../useCues';
 import { usePlaybackState } from '../usePlayback';
 
+/** At a larger scale, a long cue pushes the controls off a 568-high screen. */
+const MAX_FONT_SCALE = 1.6;
+
 export function Caption({ playback, captionsPath }) {
   const styles = useStyles();
   const { cues, hasFailed, retryLoading } = useCues(captionsPath);
@@ -29,7 +32,12 @@ export function Caption({ playback, captionsPath }) {
   if (!text) return null;
   return (
     <View style={styles.caption}>
-      <AppText variant="bodyStrong" color="onPrimary" align="center">
+      <AppText
+        variant="bodyStrong"
+        color="onPrimary"
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {text}
       </AppText>
     </View>
