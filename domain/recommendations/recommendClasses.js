@@ -1,43 +1,47 @@
-import { buildCandidates } from './candidates.js';
-import { getReasons, isSleepClass } from './relevance.js';
-import { selectBestCandidates } from './selectBestCandidates.js';
+import { createRanker } from './createRanker.js';
+import { isSleepClass } from './relevance.js';
 
 const RECOMMENDATION_COUNT = 3;
 
-function isPlayableCandidate(candidate) {
-  return candidate.isPlayable;
+/** Puts the best playable class, even a repetition, first in a list that has none. */
+function includePlayableClass(classes, { getBestClasses, isPlayable }) {
+  if (classes.some(isPlayable)) {
+    return classes;
+  }
+  const [playableClass] = getBestClasses(1, isPlayable);
+  if (!playableClass) {
+    return classes;
+  }
+  const otherClasses = classes.filter(({ videoPath }) => videoPath !== playableClass.videoPath);
+  return [playableClass, ...otherClasses].slice(0, RECOMMENDATION_COUNT);
 }
 
 /**
- * Returns up to three { videoClass, reasons }, of which at least one is playable.
+ * Returns up to three { videoClass, reasons }.
  * input is { classes, profile, checkIns, sessions, hasEntitlement, now }.
  */
 export function recommendClasses(input) {
-  const candidates = buildCandidates(input);
-  const newCandidates = candidates.filter((candidate) => !candidate.isRepetition);
-  const selected = selectBestCandidates(newCandidates, RECOMMENDATION_COUNT);
-  if (!selected.some(isPlayableCandidate)) {
-    selected.unshift(...selectBestCandidates(candidates.filter(isPlayableCandidate), 1));
-  }
-  const videoPaths = selected.map(({ videoClass }) => videoClass.videoPath);
-  return selected
-    .filter(({ videoClass }, index) => videoPaths.indexOf(videoClass.videoPath) === index)
-    .slice(0, RECOMMENDATION_COUNT)
-    .map(({ videoClass, needs }) => ({ videoClass, reasons: getReasons(videoClass, needs) }));
+  const ranker = createRanker(input);
+  const isNew = (videoClass) => !ranker.isRepetition(videoClass);
+  const bestClasses = ranker.getBestClasses(RECOMMENDATION_COUNT, isNew);
+  return includePlayableClass(bestClasses, ranker).map((videoClass) => ({
+    videoClass,
+    reasons: ranker.getClassReasons(videoClass),
+  }));
 }
 
 /** Returns up to `count` playable classes in rank order, no two with the same video. */
 export function rankPlayableClasses({ count, ...input }) {
-  const candidates = buildCandidates(input).filter(isPlayableCandidate);
-  return selectBestCandidates(candidates, count).map(({ videoClass }) => videoClass);
+  const { getBestClasses, isPlayable } = createRanker(input);
+  return getBestClasses(count, isPlayable);
 }
 
 /** Returns the best playable sleep class, or null. Technique `sleep` is preferred: it stays dark. */
 export function getBestSleepClass(input) {
-  const candidates = buildCandidates(input).filter(
-    ({ isPlayable, videoClass }) => isPlayable && isSleepClass(videoClass),
+  const { getBestClasses, isPlayable } = createRanker(input);
+  const findBestClass = (isSuitable) =>
+    getBestClasses(1, (videoClass) => isSuitable(videoClass) && isPlayable(videoClass))[0];
+  return (
+    findBestClass(({ technique }) => technique === 'sleep') ?? findBestClass(isSleepClass) ?? null
   );
-  const preferred = candidates.filter(({ videoClass }) => videoClass.technique === 'sleep');
-  const [best] = selectBestCandidates(preferred.length > 0 ? preferred : candidates, 1);
-  return best?.videoClass ?? null;
 }

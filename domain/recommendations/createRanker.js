@@ -3,7 +3,8 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { isClassPlayable } from '../access/access.js';
 import { getMoodChangeByTechnique } from '../sessions/moodChange.js';
 import { getLocalDate } from '../time/localTime.js';
-import { getMemberNeeds, getPoints, hasChosenConcern } from './relevance.js';
+import { getMemberNeeds, getPoints, getReasons, hasChosenConcern } from './relevance.js';
+import { insertCandidate } from './topCandidates.js';
 
 const REPETITION_WINDOW_MS = 7 * millisecondsInDay;
 
@@ -12,7 +13,7 @@ function getRecentlyCompletedVideoPaths({ classes, sessions, now }) {
   const windowStart = new Date(now - REPETITION_WINDOW_MS).toISOString();
   const classIds = new Set(
     sessions
-      .filter(({ completed, startedAt }) => completed && startedAt > windowStart)
+      .filter((session) => session.startedAt > windowStart && session.completed)
       .map(({ classId }) => classId),
   );
   return new Set(classes.filter(({ id }) => classIds.has(id)).map(({ videoPath }) => videoPath));
@@ -24,28 +25,47 @@ function getDailyOrder(catalogIndex, dayNumber) {
   return Math.imul(hash ^ (hash >>> 15), 0xc2b2ae35) >>> 2;
 }
 
-/** Returns each published class together with the values by which it is ranked. */
-export function buildCandidates({ classes, profile, checkIns, sessions, hasEntitlement, now }) {
+/** Returns the functions that rank the catalog for one member at now. */
+export function createRanker({ classes, profile, checkIns, sessions, hasEntitlement, now }) {
   const needs = getMemberNeeds({ profile, checkIns, now });
   const recentVideoPaths = getRecentlyCompletedVideoPaths({ classes, sessions, now });
   const dayNumber = Date.parse(getLocalDate(now, profile.timezone)) / millisecondsInDay;
+  const moodChanges = getMoodChangeByTechnique({ sessions, classes });
   const moodChangeByTechnique = Object.fromEntries(
-    getMoodChangeByTechnique({ sessions, classes }).map((row) => [
-      row.technique,
-      row.averageChange,
-    ]),
+    moodChanges.map(({ technique, averageChange }) => [technique, averageChange]),
   );
 
-  return classes
-    .filter((videoClass) => !videoClass.isWithdrawn)
-    .map((videoClass, catalogIndex) => ({
+  const isPlayable = (videoClass) => isClassPlayable(videoClass, hasEntitlement);
+  const isRepetition = (videoClass) => recentVideoPaths.has(videoClass.videoPath);
+
+  function buildCandidate(videoClass, catalogIndex) {
+    return {
       videoClass,
-      needs,
       matchesConcern: hasChosenConcern(videoClass, needs),
-      isRepetition: recentVideoPaths.has(videoClass.videoPath),
+      isRepetition: isRepetition(videoClass),
       points: getPoints(videoClass, needs),
-      isPlayable: isClassPlayable(videoClass, hasEntitlement),
+      isPlayable: isPlayable(videoClass),
       moodChange: moodChangeByTechnique[videoClass.technique] ?? 0,
       dailyOrder: getDailyOrder(catalogIndex, dayNumber),
-    }));
+    };
+  }
+
+  /** Returns the best `count` published classes that pass isEligible, each with its own video. */
+  function getBestClasses(count, isEligible) {
+    let topCandidates = [];
+    classes.forEach((videoClass, catalogIndex) => {
+      if (!videoClass.isWithdrawn && isEligible(videoClass)) {
+        const candidate = buildCandidate(videoClass, catalogIndex);
+        topCandidates = insertCandidate(topCandidates, candidate, count);
+      }
+    });
+    return topCandidates.map(({ videoClass }) => videoClass);
+  }
+
+  return {
+    getBestClasses,
+    getClassReasons: (videoClass) => getReasons(videoClass, needs),
+    isPlayable,
+    isRepetition,
+  };
 }
