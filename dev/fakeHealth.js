@@ -37,8 +37,6 @@ const DATASETS = {
   empty: () => [],
 };
 
-export const HEALTH_DATASET_NAMES = Object.keys(DATASETS);
-
 /** Returns a HealthSource that serves generated days, with controls for tests and the preview. */
 export function createFakeHealth() {
   const state = { access: 'granted', datasetName: 'sixWeeks', isLocked: false };

@@ -1,13 +1,14 @@
 import { summarizeLatestScore } from '@leeway/domain';
 import { buildCheckIn, buildSession } from '@leeway/server/tests/support/builders';
-import { act, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { Circle, Path } from 'react-native-svg';
 
+import { ScoreChangeBadge } from '../../src/screens/progress/components/ScoreChangeBadge';
 import { explainSubscores } from '../../src/screens/progress/subscoreExplanations';
 import { createSession, saveSession } from '../../src/store/sessions/thunks';
 import { getStore, openTab, pressButton, pressControl } from '../support/app';
-import { returnToApp } from '../support/device';
+import { returnToApp, setAirplaneMode } from '../support/device';
 import { interceptRequests, throwNetworkFailure } from '../support/network';
 import { buildHealthHistory, launchWithHealth, TODAY } from './launchWithHealth';
 
@@ -58,6 +59,15 @@ describe('access', () => {
     await pressButton('Unlock Progress');
 
     expect(await screen.findByText(/^Restore/)).toBeOnTheScreen();
+  });
+
+  test('a subscriber who has been offline for 73 hours is asked to confirm, not to buy', async () => {
+    await openProgress();
+    setAirplaneMode(true);
+
+    returnToApp('2026-05-15T13:00+01:00');
+
+    expect(await screen.findByRole('button', { name: 'Confirm subscription' })).toBeOnTheScreen();
   });
 
   test('check-in history and the streak show without health access', async () => {
@@ -165,6 +175,12 @@ describe('charts', () => {
       'Mood check-ins, last 7 days. Low on average: 2.0 of 5 over 2 days.',
     ]);
   });
+});
+
+test('a drop in the score is shown in blue, not red', () => {
+  render(<ScoreChangeBadge change={-12} />);
+
+  expect(screen.getByText('−12 vs 7-day average')).toHaveStyle({ color: '#166CB5' });
 });
 
 describe('score details', () => {

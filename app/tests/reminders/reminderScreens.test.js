@@ -13,7 +13,7 @@ import {
 import { returnToApp } from '../support/device';
 import { setRegionSettings } from '../support/mocks/expoLocalization';
 import { terminateApp } from '../support/process';
-import { createGrantedPush, waitForNextReminder, waitForScheduledCount } from './pushSupport';
+import { waitForNextReminder, waitForScheduledCount } from './pushSupport';
 
 const CARD_TITLE = 'Want a gentle nudge?';
 
@@ -180,14 +180,11 @@ describe('a delivered reminder', () => {
     await expectPlayerWithClass('Before a hard meeting');
   });
 
-  test('a delivery reads the health data again', async () => {
-    const push = createGrantedPush();
-    const { services } = await launchSignedInApp({ healthAnswer: 'Allow', services: { push } });
-    await waitForScheduledCount(push, 42);
-    const [reminder] = await push.getScheduled();
+  test('a tap reads the health data again', async () => {
+    const { services } = await launchSignedInApp({ healthAnswer: 'Allow' });
     const readDays = jest.spyOn(services.healthSource, 'readDays');
 
-    push.deliverDueReminders(new Date(reminder.at));
+    act(() => services.push.openReminder(REMINDER));
 
     await waitFor(() => expect(readDays).toHaveBeenCalled());
   });

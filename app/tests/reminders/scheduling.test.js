@@ -4,6 +4,7 @@ import Toast from 'react-native-toast-message';
 
 import { signOut } from '../../src/store/account/thunks';
 import { submitCheckIn } from '../../src/store/checkIns/thunks';
+import { requestHealthAccess } from '../../src/store/health/thunks';
 import { updateProfile } from '../../src/store/profile/thunks';
 import { createSession, saveSession } from '../../src/store/sessions/thunks';
 import { returnToApp, setAirplaneMode } from '../support/device';
@@ -144,6 +145,16 @@ describe('cancellation', () => {
     await waitFor(() => expect(schedule).toHaveBeenCalled());
     expect(await push.getScheduled()).toEqual([]);
   });
+});
+
+test('a delivered reminder reads the health data again', async () => {
+  const { store, services, push } = await launchWithReminders();
+  await store.dispatch(requestHealthAccess());
+  const readDays = jest.spyOn(services.healthSource, 'readDays');
+
+  push.deliverDueReminders(new Date('2027-01-11T07:30Z'));
+
+  await waitFor(() => expect(readDays).toHaveBeenCalled());
 });
 
 describe('push token', () => {
