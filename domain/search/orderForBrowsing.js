@@ -9,8 +9,13 @@ const FREE_SORT_KEY_SCALE = 0.5;
  * and one screen of cards repeats no thumbnail or video, as far as the catalog allows.
  */
 export function orderForBrowsing(classes) {
-  const ordered = scatterClasses(classes);
-  for (let index = 1; index < ordered.length; index += 1) {
+  return separateSimilarClasses(scatterClasses(classes), classes.length);
+}
+
+/** Returns a copy of classes whose first leadingCount differ from those before them. */
+export function separateSimilarClasses(classes, leadingCount) {
+  const ordered = [...classes];
+  for (let index = 1; index < Math.min(leadingCount, ordered.length); index += 1) {
     const preceding = ordered.slice(Math.max(0, index - VISIBLE_CARD_COUNT + 1), index);
     const candidates = ordered.slice(index, index + MAX_CANDIDATE_COUNT);
     const offset = findDistinctIndex(candidates, preceding);
@@ -33,18 +38,19 @@ function scatterClasses(classes) {
     .map(({ videoClass }) => videoClass);
 }
 
-/** Returns the index of the first candidate that differs in every way, else in its media, else -1. */
+/** Returns the index of the first candidate that meets the strictest possible condition, or -1. */
 function findDistinctIndex(candidates, precedingClasses) {
   const previous = precedingClasses.at(-1);
-  const index = candidates.findIndex(
+  const conditions = [
     (candidate) =>
       candidate.coachId !== previous.coachId &&
       candidate.technique !== previous.technique &&
       precedingClasses.every((preceding) => hasDistinctMedia(candidate, preceding)),
-  );
-  return index >= 0
-    ? index
-    : candidates.findIndex((candidate) => hasDistinctMedia(candidate, previous));
+    (candidate) => candidate.coachId !== previous.coachId && hasDistinctMedia(candidate, previous),
+    (candidate) => hasDistinctMedia(candidate, previous),
+  ];
+  const condition = conditions.find((isDistinct) => candidates.some(isDistinct));
+  return condition ? candidates.findIndex(condition) : -1;
 }
 
 function hasDistinctMedia(first, second) {

@@ -1,7 +1,9 @@
 import { normalizeSearchText } from './normalizeSearchText.js';
-import { orderForBrowsing } from './orderForBrowsing.js';
+import { orderForBrowsing, separateSimilarClasses } from './orderForBrowsing.js';
 
 const MIN_SUGGESTION_QUERY_LENGTH = 3;
+// Filtering makes similar classes adjacent again. This bounds the work per keystroke.
+const SEPARATED_RESULT_COUNT = 100;
 
 export const EMPTY_SEARCH_CRITERIA = {
   query: '',
@@ -41,7 +43,7 @@ export function searchClasses(searchIndex, criteria, favouriteClassIds = []) {
   const queryWords = normalizeSearchText(query).split(' ');
   const favouriteIdSet = new Set(favouriteClassIds);
 
-  return searchIndex
+  const results = searchIndex
     .filter(
       ({ videoClass, normalizedTitle }) =>
         (!isFavouritesOnly || favouriteIdSet.has(videoClass.id)) &&
@@ -53,4 +55,7 @@ export function searchClasses(searchIndex, criteria, favouriteClassIds = []) {
         queryWords.every((word) => normalizedTitle.includes(word)),
     )
     .map(({ videoClass }) => videoClass);
+
+  // Removing a favourite must not reorder the remaining ones.
+  return isFavouritesOnly ? results : separateSimilarClasses(results, SEPARATED_RESULT_COUNT);
 }

@@ -109,3 +109,41 @@ test('hasSearchCriteria is true only when a query or filter is set', () => {
   assert.equal(hasSearchCriteria(EMPTY_SEARCH_CRITERIA), false);
   assert.equal(hasSearchCriteria({ ...EMPTY_SEARCH_CRITERIA, cause: 'work' }), true);
 });
+
+/** Returns an index in the order of classOverrides. Each class has its own video and thumbnail. */
+function buildOrderedIndex(classOverrides) {
+  return classOverrides.flatMap((overrides, id) =>
+    buildSearchIndex([
+      { ...DEFAULT_CLASS, id, videoPath: `${id}.mp4`, thumbPath: `${id}.webp`, ...overrides },
+    ]),
+  );
+}
+
+for (const field of ['coachId', 'videoPath']) {
+  test(`classes with the same ${field} are separated when a filter makes them adjacent`, () => {
+    const searchIndex = buildOrderedIndex([
+      { [field]: 'first' },
+      { [field]: 'second', technique: 'cbt' },
+      { [field]: 'first' },
+      { [field]: 'second' },
+    ]);
+
+    const results = searchClasses(searchIndex, { technique: 'breathwork' });
+
+    assert.deepEqual(
+      results.map((videoClass) => videoClass[field]),
+      ['first', 'second', 'first'],
+    );
+  });
+}
+
+test('favourites keep the order of the index', () => {
+  const searchIndex = buildOrderedIndex([{}, {}, { coachId: 'theo' }]);
+
+  const results = searchClasses(searchIndex, { isFavouritesOnly: true }, [0, 1, 2]);
+
+  assert.deepEqual(
+    results.map(({ id }) => id),
+    [0, 1, 2],
+  );
+});
