@@ -2,6 +2,7 @@ import { buildSession } from '@leeway/server/tests/support/builders';
 import { act, screen } from '@testing-library/react-native';
 
 import { signOut } from '../../src/store/account/thunks';
+import { toggleFavourite } from '../../src/store/favourites/thunks';
 import { getStore, launchApp, launchSignedInApp, pressButton, pressControl } from '../support/app';
 import { returnToApp } from '../support/device';
 import { createEmail, createMember, fetchSignInCode } from '../support/members';
@@ -57,6 +58,14 @@ describe('Welcome', () => {
     await expireSignIn();
 
     expect(await screen.findByText('Your sign-in has expired')).toBeOnTheScreen();
+  });
+
+  test('says how to keep the writes that are queued when a sign-in expires', async () => {
+    await expireSignIn();
+
+    act(() => getStore().dispatch(toggleFavourite('meeting')));
+
+    expect(await screen.findByText(/Sign in with the same email/)).toBeOnTheScreen();
   });
 });
 

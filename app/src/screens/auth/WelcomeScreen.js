@@ -9,6 +9,7 @@ import { Notice } from '../../components/Notice';
 import { TextLink } from '../../components/TextLink';
 import { useBottomInset } from '../../components/useBottomInset';
 import { selectIsSignInExpired } from '../../store/account/selectors';
+import { selectQueuedWriteCount } from '../../store/syncQueue/selectors';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { WelcomeHero } from './components/WelcomeHero';
 
@@ -18,18 +19,17 @@ export function WelcomeScreen({ navigation }) {
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const isSignInExpired = useSelector(selectIsSignInExpired);
+  const hasQueuedWrites = useSelector(selectQueuedWriteCount) > 0;
+  const expiryMessage = hasQueuedWrites
+    ? 'Your latest changes are only on this phone. Sign in with the same email to keep them.'
+    : 'Sign in again to pick up where you left off.';
 
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.content}>
       <StatusBar style="light" />
       <WelcomeHero />
       <View style={[styles.actions, { marginBottom: bottomInset }]}>
-        {isSignInExpired && (
-          <Notice
-            title="Your sign-in has expired"
-            message="Sign in again to pick up where you left off."
-          />
-        )}
+        {isSignInExpired && <Notice title="Your sign-in has expired" message={expiryMessage} />}
         <Button label="Sign in" onPress={() => navigation.navigate('EmailEntry')} />
         <Button
           label="Calm now"

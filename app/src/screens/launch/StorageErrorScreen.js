@@ -10,7 +10,7 @@ export function StorageErrorScreen({ onRetry }) {
         icon={HardDrive}
         tone="warning"
         title="Leeway couldn’t open your data"
-        hint="Nothing has been changed. If trying again doesn’t help, restart your phone."
+        hint="Nothing has been changed. If trying again doesn’t help, restart your phone. As a last resort, reinstall Leeway and sign in to get back what’s saved in your account."
         actionLabel="Try again"
         onAction={onRetry}
       />
