@@ -1,6 +1,5 @@
 import { listDatesBetween } from '../history/dateRange.js';
-import { resolveLocalTime } from '../history/resolveLocalTime.js';
-import { addDaysToDate } from '../time/localTime.js';
+import { addDaysToDate, resolveLocalTime } from '../time/localTime.js';
 
 function getStartOfDateMs(date, timezone) {
   return resolveLocalTime(date, '00:00', timezone).getTime();

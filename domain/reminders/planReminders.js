@@ -1,8 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { resolveLocalTime } from '../history/resolveLocalTime.js';
 import { rankPlayableClasses } from '../recommendations/recommendClasses.js';
-import { addDaysToDate, getLocalDate } from '../time/localTime.js';
+import { addDaysToDate, getLocalDate, resolveLocalTime } from '../time/localTime.js';
 import { isInQuietHours } from './quietHours.js';
 import { getReminderId, isSlotEnabled, REMINDER_SLOTS } from './slots.js';
 
