@@ -20,14 +20,13 @@ export function getConversions({ photo, video, thumbnail, captions }) {
   return { photo, video: video?.transcoding, thumbnail: thumbnail ?? video?.thumbnail, captions };
 }
 
-function buildCoach({ id, name, specialty, bio, photo }) {
-  return { id, name, specialty, bio, photoUrl: photo && `/media/${photo.fileName}` };
+function buildCoach({ name, specialty, bio, photo }) {
+  return { name, specialty, bio, photoUrl: photo && `/media/${photo.fileName}` };
 }
 
 function buildClass(values) {
   const { video, thumbnail, captions } = getConversions(values);
   return {
-    id: values.id,
     title: values.title,
     coachId: values.coach,
     durationSec: values.video?.durationSec,
@@ -42,19 +41,26 @@ function buildClass(values) {
   };
 }
 
-function buildSeries({ id, title, coach, description, classes, withdrawn }) {
-  return { id, title, coachId: coach, description, classIds: classes, isWithdrawn: withdrawn };
+function buildSeries({ title, coach, description, classes, withdrawn }) {
+  return { title, coachId: coach, description, classIds: classes, isWithdrawn: withdrawn };
 }
 
 const RECORD_BUILDERS = { coaches: buildCoach, classes: buildClass, series: buildSeries };
 
+/** A row whose id has a problem gets a placeholder, so that its other problems can be located. */
+export function getRecordId({ values, location }) {
+  return values.id ?? `row-${location.rowNumber}-of-${location.fileName}`;
+}
+
 /** Returns the input of publishCatalog for the rows of readSpreadsheets. */
 export function buildCatalogRecords(rows) {
   const catalog = { coaches: [], classes: [], series: [] };
-  for (const { kind, values, keptRecord } of rows) {
-    catalog[kind].push(
-      keptRecord ? { ...keptRecord, isWithdrawn: values.withdrawn } : RECORD_BUILDERS[kind](values),
-    );
+  for (const row of rows) {
+    const { kind, values, keptRecord } = row;
+    const fields = keptRecord
+      ? { ...keptRecord, isWithdrawn: values.withdrawn }
+      : RECORD_BUILDERS[kind](values);
+    catalog[kind].push({ ...fields, id: getRecordId(row) });
   }
   return catalog;
 }

@@ -1,27 +1,28 @@
 import { CatalogValidationError, publishCatalog } from '../catalog/publishCatalog.js';
 import { listCatalogRecords } from '../catalog/queries.js';
-import { buildCatalogRecords, getColumnName, getConversions } from './catalogRecords.js';
+import {
+  buildCatalogRecords,
+  getColumnName,
+  getConversions,
+  getRecordId,
+} from './catalogRecords.js';
 import { createMediaPlanner } from './media/createMediaPlanner.js';
 import { storeConversion } from './media/storeConversion.js';
 import { DirectoryValidationError, collectProblem } from './problems.js';
 import { createFileFinder } from './sourceFiles.js';
+import { UNCHECKED_REFERENCE_ID } from './spreadsheets/createReferenceIndex.js';
 import { readSpreadsheets } from './spreadsheets/readSpreadsheets.js';
 
-function getCellKey({ fileName, rowNumber, column }) {
-  return `${fileName}:${rowNumber}:${column}`;
-}
-
-/** Locates the problems that publishCatalog found, except in cells that knownProblems cover. */
-function locateCatalogProblems(catalogProblems, rows, knownProblems) {
-  const knownCellKeys = new Set(knownProblems.map(getCellKey));
+/** Locates the problems that publishCatalog found, except those that follow from a known one. */
+function locateCatalogProblems(catalogProblems, rows) {
+  const rowsByKey = new Map(rows.map((row) => [`${row.kind}:${getRecordId(row)}`, row]));
   return catalogProblems.flatMap(({ kind, id, field, message }) => {
+    // The problem of too many classes has no row.
+    const row = rowsByKey.get(`${kind}:${id}`);
     const column = getColumnName(field);
-    // An id that is repeated or invalid matches several rows.
-    const cells = rows
-      .filter((row) => row.kind === kind && row.values.id === id)
-      .map(({ location }) => ({ ...location, column }));
-    if (cells.some((cell) => knownCellKeys.has(getCellKey(cell)))) return [];
-    return { fileName: `${kind}.csv`, ...cells[0], message: `${message}.` };
+    const isCellInvalid = row !== undefined && row.values[column] === undefined && !row.keptRecord;
+    if (isCellInvalid || message.includes(UNCHECKED_REFERENCE_ID)) return [];
+    return { fileName: `${kind}.csv`, ...row?.location, column, message: `${message}.` };
   });
 }
 
@@ -31,7 +32,7 @@ async function publishRows(database, rows, { isDryRun, knownProblems = [] }) {
     return await publishCatalog(database, buildCatalogRecords(rows), { isDryRun });
   } catch (error) {
     if (!(error instanceof CatalogValidationError)) throw error;
-    const catalogProblems = locateCatalogProblems(error.problems, rows, knownProblems);
+    const catalogProblems = locateCatalogProblems(error.problems, rows);
     throw new DirectoryValidationError([...knownProblems, ...catalogProblems]);
   }
 }
@@ -69,15 +70,12 @@ export async function publishDirectory({
   onProgress = () => {},
 }) {
   const findFile = await createFileFinder(directory);
-  const { rows, problems, isComplete } = await readSpreadsheets({
+  const { rows, problems } = await readSpreadsheets({
     findFile,
     media: createMediaPlanner({ findFile, mediaDirectory }),
     storedCatalog: await listCatalogRecords(database),
     onProgress,
   });
-  // With rows missing, the catalog's rules would report every reference to them.
-  if (!isComplete) throw new DirectoryValidationError(problems);
-
   const plannedChanges = await publishRows(database, rows, {
     isDryRun: true,
     knownProblems: problems,

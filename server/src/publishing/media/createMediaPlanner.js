@@ -16,6 +16,15 @@ import { extractThumbnail, inspectVideo, transcodeVideo } from './videos.js';
  */
 export function createMediaPlanner({ findFile, mediaDirectory }) {
   const conversionsByCacheKey = new Map();
+  const hashesBySourcePath = new Map();
+
+  /** Reads each file once, however many rows name it. */
+  function hashSource(sourcePath) {
+    if (!hashesBySourcePath.has(sourcePath)) {
+      hashesBySourcePath.set(sourcePath, hashFile(sourcePath));
+    }
+    return hashesBySourcePath.get(sourcePath);
+  }
 
   /** Rows that use the same content share one conversion. inspect is skipped for cached content. */
   async function planConversion({ outputName, sourceHash, inspect, convert }) {
@@ -38,7 +47,7 @@ export function createMediaPlanner({ findFile, mediaDirectory }) {
   async function planImage(sourcePath) {
     return planConversion({
       outputName: 'image.webp',
-      sourceHash: await hashFile(sourcePath),
+      sourceHash: await hashSource(sourcePath),
       inspect: () => checkImage(sourcePath),
       convert: (outputPath) => convertImage(sourcePath, outputPath),
     });
@@ -46,7 +55,7 @@ export function createMediaPlanner({ findFile, mediaDirectory }) {
 
   /** Returns { durationSec, transcoding, thumbnail }, of which the last two are conversions. */
   async function planVideo(sourcePath) {
-    const sourceHash = await hashFile(sourcePath);
+    const sourceHash = await hashSource(sourcePath);
     const transcoding = await planConversion({
       outputName: 'video.mp4',
       sourceHash,

@@ -1,4 +1,3 @@
-import { catalogIdSchema } from '../../fieldSchemas.js';
 import { InputError } from '../problems.js';
 
 const TRUE_VALUES = ['yes', 'y', 'true', '1'];
@@ -18,12 +17,6 @@ export function parseLine(text) {
 
 export function parseParagraph(text) {
   return text.replace(/\r\n?/g, '\n').replace(/[^\S\n]+/g, ' ');
-}
-
-export function parseId(text) {
-  const { error } = catalogIdSchema.safeParse(text);
-  if (error) throw new InputError(`"${text}" ${error.issues[0].message}.`);
-  return text;
 }
 
 export function parseBoolean(text) {

@@ -1,14 +1,8 @@
 import { CAUSE_LABELS, CONCERN_LABELS, TECHNIQUE_LABELS } from '@leeway/domain';
-import {
-  parseBoolean,
-  parseChoice,
-  parseId,
-  parseLine,
-  parseList,
-  parseParagraph,
-} from './cellParsers.js';
+import { InputError } from '../problems.js';
+import { parseBoolean, parseChoice, parseLine, parseList, parseParagraph } from './cellParsers.js';
 
-const ID_COLUMN = { name: 'id', parse: parseId };
+const ID_COLUMN = { name: 'id', parse: (text, { parseId, rowNumber }) => parseId(text, rowNumber) };
 const TITLE_COLUMN = { name: 'title', parse: parseLine };
 const COACH_COLUMN = { name: 'coach', parse: (text, { coaches }) => coaches.resolveId(text) };
 const WITHDRAWN_COLUMN = {
@@ -18,8 +12,16 @@ const WITHDRAWN_COLUMN = {
   isOptional: true,
 };
 
+function parsePublishedId(text, { parseId, rowNumber, keptRecord }) {
+  const id = parseId(text, rowNumber);
+  if (!keptRecord) {
+    throw new InputError(`"${id}" is not published. Correct it, or fill in the rest of the row.`);
+  }
+  return id;
+}
+
 /** These two alone withdraw or restore a published class or series. */
-export const WITHDRAWAL_COLUMNS = [ID_COLUMN, WITHDRAWN_COLUMN];
+export const WITHDRAWAL_COLUMNS = [{ name: 'id', parse: parsePublishedId }, WITHDRAWN_COLUMN];
 
 function createChoiceListParser(labelsById) {
   return (text) => parseList(text, (item) => parseChoice(item, labelsById));

@@ -49,7 +49,7 @@ function parseRows(text, delimiter) {
   }
 }
 
-function findHeaderMistake({ name, isOptional }, headerNames) {
+function findHeaderProblem({ name, isOptional }, headerNames) {
   const matchCount = headerNames.filter((headerName) => headerName === name).length;
   if (matchCount === 1) return null;
   if (matchCount > 1) return 'appears more than once in the header.';
@@ -61,7 +61,7 @@ function findHeaderMistake({ name, isOptional }, headerNames) {
   return similarName ? `is spelled "${similarName}" in the header. Rename it.` : null;
 }
 
-function findCellCountMistake(values, headerNames, columns) {
+function findCellCountProblem(values, headerNames, columns) {
   const headerCellCount = headerNames.findLastIndex(Boolean) + 1;
   if (values.slice(headerCellCount).some(Boolean)) {
     return 'has more cells than the header. Put quotation marks around a cell that holds a separator.';
@@ -95,17 +95,16 @@ export function parseTable(text, columns) {
     .map((column) => ({
       rowNumber: header.rowNumber,
       column: column.name,
-      message: findHeaderMistake(column, headerNames),
+      message: findHeaderProblem(column, headerNames),
     }))
     .filter(({ message }) => message);
-  if (problems.length > 0) return { rows: [], problems };
 
   const rows = [];
   for (const { rowNumber, values } of bodyRows) {
     const isRepeatedHeader = isDeepStrictEqual(values, header.values);
     if (isRepeatedHeader) continue;
 
-    const message = findCellCountMistake(values, headerNames, columns);
+    const message = findCellCountProblem(values, headerNames, columns);
     if (message) {
       problems.push({ rowNumber, message });
     } else {

@@ -1,8 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import { CommandError } from '../../commands/runCommand.js';
+import { catalogIdSchema } from '../../fieldSchemas.js';
 import { InputError, collectProblem } from '../problems.js';
 import { readTextFile } from '../sourceFiles.js';
 import { COLUMNS_BY_KIND, WITHDRAWAL_COLUMNS } from './columns.js';
+import { createIdParser } from './createIdParser.js';
 import { createReferenceIndex } from './createReferenceIndex.js';
 import { parseTable } from './parseTable.js';
 
@@ -22,44 +24,18 @@ async function readTable(kind, findFile) {
 }
 
 function indexTable({ kind, rows, problems }, storedCatalog, labelField) {
-  const records = [...storedCatalog[kind], ...rows.map(({ cells }) => cells)];
+  const rowsWithId = rows.filter(({ cells }) => catalogIdSchema.safeParse(cells.id).success);
+  const records = [...storedCatalog[kind], ...rowsWithId.map(({ cells }) => cells)];
   return createReferenceIndex({
     kind,
     labelsById: new Map(records.map((record) => [record.id, record[labelField]])),
-    isComplete: problems.length === 0,
+    isComplete: problems.length === 0 && rowsWithId.length === rows.length,
   });
 }
 
-/** Ids are compared without case, because a spreadsheet's autocorrect capitalises them. */
-function findIdConflicts({ kind, fileName, rows }, storedCatalog) {
-  const storedIdsByKey = new Map(storedCatalog[kind].map(({ id }) => [id.toLowerCase(), id]));
-  const rowNumbersByKey = new Map();
-  const problems = [];
-  for (const { rowNumber, cells } of rows.filter((row) => row.cells.id)) {
-    const location = { fileName, rowNumber, column: 'id' };
-    const key = cells.id.toLowerCase();
-    const storedId = storedIdsByKey.get(key) ?? cells.id;
-    if (rowNumbersByKey.has(key)) {
-      problems.push({
-        ...location,
-        message: `"${cells.id}" is also the id of row ${rowNumbersByKey.get(key)}.`,
-      });
-    } else if (storedId !== cells.id) {
-      problems.push({
-        ...location,
-        message: `"${cells.id}" is published as "${storedId}". Use that spelling.`,
-      });
-    }
-    rowNumbersByKey.set(key, rowNumber);
-  }
-  return problems;
-}
-
-/** Returns the published record of a row that fills in only id and withdrawn. */
-function findRecordToKeep(cells, storedRecords) {
+function isWithdrawalRow(cells) {
   const filledNames = Object.keys(cells).filter((name) => cells[name] !== '');
-  if (!isDeepStrictEqual(filledNames, ['id', 'withdrawn'])) return undefined;
-  return storedRecords.find(({ id }) => id === cells.id);
+  return isDeepStrictEqual(filledNames, ['id', 'withdrawn']);
 }
 
 function parseCell(text, column, context) {
@@ -68,10 +44,35 @@ function parseCell(text, column, context) {
   return column.emptyValue;
 }
 
+/** Returns parseRow({ rowNumber, cells }), which appends each cell's problem to problems. */
+function createRowParser({ table, storedRecords, lookups, problems }) {
+  const { kind, fileName } = table;
+  const parseId = createIdParser(storedRecords);
+  const invalidColumnNames = new Set(table.problems.map(({ column }) => column));
+
+  return async function parseRow({ rowNumber, cells }) {
+    const location = { fileName, rowNumber };
+    const isWithdrawal = isWithdrawalRow(cells);
+    const keptRecord = isWithdrawal ? storedRecords.find(({ id }) => id === cells.id) : undefined;
+    const columns = isWithdrawal ? WITHDRAWAL_COLUMNS : COLUMNS_BY_KIND[kind];
+
+    const values = {};
+    const context = { ...lookups, parseId, rowNumber, keptRecord, values };
+    for (const column of columns.filter(({ name }) => !invalidColumnNames.has(name))) {
+      values[column.name] = await collectProblem(
+        problems,
+        { ...location, column: column.name },
+        () => parseCell(cells[column.name], column, context),
+      );
+    }
+    return { kind, location, values, keptRecord };
+  };
+}
+
 /**
- * Reads the spreadsheets that are present. Returns { rows, problems, isComplete }.
+ * Reads the spreadsheets that are present. Returns { rows, problems }.
  * A row is { kind, location, values, keptRecord }. A cell with a problem has the value undefined.
- * isComplete is false when a file or a row could not be split into cells.
+ * keptRecord is the published record of a row that fills in only id and withdrawn.
  */
 export async function readSpreadsheets({ findFile, media, storedCatalog, onProgress }) {
   const tables = await Promise.all(
@@ -84,33 +85,22 @@ export async function readSpreadsheets({ findFile, media, storedCatalog, onProgr
   }
 
   const [coachTable, classTable] = tables;
-  const coaches = indexTable(coachTable, storedCatalog, 'name');
-  const classes = indexTable(classTable, storedCatalog, 'title');
-  const problems = tables.flatMap((table) => [
-    ...table.problems,
-    ...findIdConflicts(table, storedCatalog),
-  ]);
-  const tableRows = tables.flatMap(({ kind, fileName, rows }) =>
-    rows.map(({ rowNumber, cells }) => ({ kind, location: { fileName, rowNumber }, cells })),
-  );
+  const lookups = {
+    coaches: indexTable(coachTable, storedCatalog, 'name'),
+    classes: indexTable(classTable, storedCatalog, 'title'),
+    media,
+  };
+  const problems = tables.flatMap((table) => table.problems);
+  const totalCount = tables.flatMap((table) => table.rows).length;
 
   const rows = [];
-  for (const { kind, location, cells } of tableRows) {
-    const keptRecord = findRecordToKeep(cells, storedCatalog[kind]);
-    const values = {};
-    for (const column of keptRecord ? WITHDRAWAL_COLUMNS : COLUMNS_BY_KIND[kind]) {
-      values[column.name] = await collectProblem(
-        problems,
-        { ...location, column: column.name },
-        () => parseCell(cells[column.name], column, { coaches, classes, media, values }),
-      );
+  for (const table of tables) {
+    const storedRecords = storedCatalog[table.kind];
+    const parseRow = createRowParser({ table, storedRecords, lookups, problems });
+    for (const tableRow of table.rows) {
+      rows.push(await parseRow(tableRow));
+      onProgress({ stage: 'Checking rows', completedCount: rows.length, totalCount });
     }
-    rows.push({ kind, location, values, keptRecord });
-    onProgress({
-      stage: 'Checking rows',
-      completedCount: rows.length,
-      totalCount: tableRows.length,
-    });
   }
-  return { rows, problems, isComplete: tables.every((table) => table.problems.length === 0) };
+  return { rows, problems };
 }
