@@ -3,13 +3,17 @@ import { runInTransaction } from '../database/transaction.js';
 import { ApiError } from '../http/errors.js';
 import { getClientNetwork } from './clientNetwork.js';
 import { buildCodeMessage } from './codeMessages.js';
+import { createRateLimit } from './createRateLimit.js';
 import { computeKeyedHash, hashEmail } from './keyedHash.js';
 import { deleteCode, recordCodeAttempt, replaceCode } from './queries.js';
-import { createRateLimits } from './rateLimits.js';
 
 const CODE_LENGTH = 6;
 const CODE_LIFETIME_MIN = 10;
 const MAX_ATTEMPT_COUNT = 5;
+
+const CODES_PER_EMAIL_AND_IP = { name: 'codesPerEmailAndIp', maxCount: 5, windowHours: 1 };
+const CODES_PER_IP = { name: 'codesPerIp', maxCount: 100, windowHours: 1 };
+const FAILURES_PER_EMAIL = { name: 'failuresPerEmail', maxCount: 30, windowHours: 24 };
 
 function generateCode() {
   return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
@@ -17,7 +21,9 @@ function generateCode() {
 
 /** Emails and checks codes. purpose is 'signIn' or 'deleteAccount'; a code works only for its own. */
 export function createOneTimeCodes({ database, mailer, clock, signingSecret }) {
-  const rateLimits = createRateLimits({ database, signingSecret });
+  const codesPerEmailAndIp = createRateLimit({ database, signingSecret }, CODES_PER_EMAIL_AND_IP);
+  const codesPerIp = createRateLimit({ database, signingSecret }, CODES_PER_IP);
+  const failuresPerEmail = createRateLimit({ database, signingSecret }, FAILURES_PER_EMAIL);
 
   function buildCodeRecord({ email, purpose, code }) {
     return {
@@ -29,8 +35,8 @@ export function createOneTimeCodes({ database, mailer, clock, signingSecret }) {
 
   async function sendCode({ email, purpose, ipAddress }) {
     const network = getClientNetwork(ipAddress);
-    await rateLimits.codesPerIp.consumePoint(network);
-    await rateLimits.codesPerEmailAndIp.consumePoint([email, network]);
+    await codesPerIp.consumePoint(network);
+    await codesPerEmailAndIp.consumePoint([email, network]);
 
     const code = generateCode();
     try {
@@ -39,8 +45,8 @@ export function createOneTimeCodes({ database, mailer, clock, signingSecret }) {
     } catch (error) {
       // Retries during an SMTP outage must not lock the member out once it is over.
       if (error.code === 'mail_unavailable') {
-        await rateLimits.codesPerEmailAndIp.refundPoint([email, network]);
-        await rateLimits.codesPerIp.refundPoint(network);
+        await codesPerEmailAndIp.refundPoint([email, network]);
+        await codesPerIp.refundPoint(network);
       }
       throw error;
     }
@@ -56,7 +62,7 @@ export function createOneTimeCodes({ database, mailer, clock, signingSecret }) {
    */
   async function redeemCode({ email, purpose, code }, operation) {
     // Counted as a failure first, so that parallel guesses cannot overrun the limit.
-    await rateLimits.failuresPerEmail.consumePoint(email);
+    await failuresPerEmail.consumePoint(email);
 
     const codeRecord = buildCodeRecord({ email, purpose, code });
     const redemption = await runInTransaction(database, async (client) => {
@@ -75,7 +81,7 @@ export function createOneTimeCodes({ database, mailer, clock, signingSecret }) {
       throw new ApiError('invalid_code');
     }
 
-    await rateLimits.failuresPerEmail.refundPoint(email);
+    await failuresPerEmail.refundPoint(email);
     return redemption.result;
   }
 

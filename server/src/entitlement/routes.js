@@ -1,10 +1,18 @@
 import { Router } from 'express';
 
+import { createRateLimit } from '../auth/createRateLimit.js';
 import { ApiError } from '../http/errors.js';
 import { createMediaToken } from './mediaToken.js';
 import { createVerificationSchema } from './schemas.js';
 import { InvalidReceiptError, StoreUnavailableError } from './storeErrors.js';
 import { findActiveSubscription, verifyPurchase } from './subscriptions.js';
+
+// Protects the stores' API quotas. The app's own retries, one every 30 s, stay below it.
+const VERIFICATIONS_PER_ACCOUNT = {
+  name: 'verificationsPerAccount',
+  maxCount: 200,
+  windowHours: 1,
+};
 
 function convertStoreError(error, request, response, next) {
   if (error instanceof InvalidReceiptError) {
@@ -25,6 +33,7 @@ export function createEntitlementRouter({
 }) {
   const dependencies = { database, logger, storeVerifiers };
   const verificationSchema = createVerificationSchema(Object.keys(storeVerifiers));
+  const verificationLimit = createRateLimit({ database, signingSecret }, VERIFICATIONS_PER_ACCOUNT);
   const router = Router();
 
   async function getEntitlement({ accountId, now }) {
@@ -48,7 +57,9 @@ export function createEntitlementRouter({
 
   router.post('/entitlement/verify', async (request, response) => {
     const context = { accountId: request.accountId, now: clock.now() };
-    await verifyPurchase(dependencies, { ...verificationSchema.parse(request.body), ...context });
+    const purchase = verificationSchema.parse(request.body);
+    await verificationLimit.consumePoint(request.accountId);
+    await verifyPurchase(dependencies, { ...purchase, ...context });
     response.json(await getEntitlement(context));
   });
 

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { beforeEach, describe, test } from 'node:test';
+import { before, beforeEach, describe, test } from 'node:test';
 
 import { StoreUnavailableError } from '../../src/entitlement/storeErrors.js';
 import { createAppleSigner } from './appleSigner.js';
@@ -224,3 +224,25 @@ for (const body of [
     await assertReceiptError(body, { status: 400, code: 'invalid_input' });
   });
 }
+
+describe("after an account's 200 verifications in an hour", () => {
+  const invalidPurchase = { store: 'fake', receipt: 'invalid' };
+  let limitedMember;
+
+  before(async () => {
+    limitedMember = await server.signIn();
+    for (let requestCount = 0; requestCount < 200; requestCount += 1) {
+      await postReceipt(limitedMember, invalidPurchase).expect(400);
+    }
+  });
+
+  test('its next one returns 429', async () => {
+    const response = await postReceipt(limitedMember, invalidPurchase);
+
+    assert.equal(response.status, 429);
+  });
+
+  test("another account's succeeds", async () => {
+    await assertAccessAfterVerification(googlePlay.createSubscription(), true);
+  });
+});
