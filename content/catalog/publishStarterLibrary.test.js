@@ -107,3 +107,17 @@ test('a withdrawn class stays withdrawn when the library is published again', as
 
   assert.equal((await listCatalogRecords(database)).classes[0].isWithdrawn, true);
 });
+
+test('a series keeps the replacement for a withdrawn class when the library is published again', async () => {
+  const { database } = testDatabase;
+  const [series] = catalog.series;
+  const videoClass = catalog.classes.find(({ id }) => id === series.classIds[5]);
+  await publishCatalog(database, {
+    classes: [{ ...videoClass, isWithdrawn: true }],
+    series: [{ ...series, classIds: series.classIds.with(5, 'tech-maya') }],
+  });
+
+  await publishStarterLibrary({ database, mediaDirectory });
+
+  assert.equal((await listCatalogRecords(database)).series[0].classIds[5], 'tech-maya');
+});
