@@ -7,6 +7,7 @@ import { buildCaptionTrack } from './buildCaptionTrack.js';
 import { planClasses } from './planClasses.js';
 
 const RENDERED_MEDIA_URL = new URL('../media/', import.meta.url);
+const NON_BREAKING_HYPHEN = '\u2011';
 
 /** Returns a function that stores a file of content/media once, however many classes share it. */
 function createRenderedFileStore(storeMedia) {
@@ -20,7 +21,9 @@ function createRenderedFileStore(storeMedia) {
   };
 }
 
-function buildTitle({ situation, exercise: { name } }) {
+function buildTitle({ situation, exercise }) {
+  // Keeps a name such as "4-7-8" on one line.
+  const name = exercise.name.replaceAll('-', NON_BREAKING_HYPHEN);
   return `${situation.title}: ${name[0].toLowerCase()}${name.slice(1)}`;
 }
 

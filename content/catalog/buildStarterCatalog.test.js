@@ -27,6 +27,13 @@ for (const field of ['id', 'title']) {
   });
 }
 
+test('a title joins 4-7-8 with non-breaking hyphens', () => {
+  assert.equal(
+    classesById.get('lightsout-maya').title,
+    'Just after lights out: 4\u20117\u20118 breathing',
+  );
+});
+
 test('the classes use all 60 videos', () => {
   assert.equal(collectValues(classes, 'videoPath').size, 60);
 });

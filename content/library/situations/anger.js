@@ -96,7 +96,7 @@ export const ANGER_SITUATIONS = [
     cause: 'relationships',
     traits: ['grievance'],
     opening: 'It’s about more than the dishes.',
-    closing: 'Bring up the chores when neither of you is standing at the sink.',
+    closing: 'If it feels safe, bring up the chores when neither of you is at the sink.',
   },
   {
     id: 'heated',

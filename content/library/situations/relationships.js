@@ -24,7 +24,7 @@ export const RELATIONSHIPS_SITUATIONS = [
     cause: 'money',
     traits: ['reply', 'grievance'],
     opening: 'Money rows are rarely just about money.',
-    closing: 'Ask what worries them most, then say what worries you.',
+    closing: 'If it feels safe, ask what worries them most. Then say what worries you.',
   },
   {
     id: 'owed',
@@ -87,7 +87,7 @@ export const RELATIONSHIPS_SITUATIONS = [
     cause: 'relationships',
     traits: ['reply', 'grievance'],
     opening: 'You both know this one by heart.',
-    closing: 'Change one line of yours, and see where it goes.',
+    closing: 'Try changing one line of yours. If the rows frighten you, get support instead.',
   },
   {
     id: 'granted',
@@ -96,7 +96,7 @@ export const RELATIONSHIPS_SITUATIONS = [
     cause: 'relationships',
     traits: ['grievance'],
     opening: 'You do a lot that goes unmentioned.',
-    closing: 'It’s fair to say you’d like your efforts noticed.',
+    closing: 'It’s fair to want your efforts noticed. Say so, if it feels safe.',
   },
   {
     id: 'teen',
@@ -123,7 +123,7 @@ export const RELATIONSHIPS_SITUATIONS = [
     cause: 'other',
     traits: ['grievance'],
     opening: 'It’s hard when it’s right next door.',
-    closing: 'Pick a calm moment, and raise just the one thing.',
+    closing: 'If it feels safe, pick a calm moment and raise just the one thing.',
   },
   {
     id: 'housemate',
@@ -132,6 +132,6 @@ export const RELATIONSHIPS_SITUATIONS = [
     cause: 'other',
     traits: ['grievance', 'assumption'],
     opening: 'Home should be where you can unclench.',
-    closing: 'Talk to your housemate over a cup of tea. Notes always sound crosser.',
+    closing: 'If it feels safe, talk it over with a cup of tea. Notes always sound crosser.',
   },
 ];
