@@ -1,17 +1,16 @@
 import { COACHES } from '../library/coaches.js';
 import { SITUATIONS } from '../library/situations/index.js';
+import { THUMBNAIL_COUNTS, formatThumbnailName } from '../library/thumbnails.js';
 import { selectExercise } from './selectExercise.js';
 
-// Each coach steps through a set one image per situation, starting coachOffset after the previous
-// coach. No image then repeats among one coach's classes, or among one situation's.
-const DAY_THUMBNAILS = { prefix: 'day', count: 180, coachOffset: 29 };
-const NIGHT_THUMBNAILS = { prefix: 'night', count: 48, coachOffset: 7 };
+// Each coach steps through a set one image per situation, starting this many images after the
+// previous coach. No image then repeats among one coach's classes, or among one situation's.
+const COACH_OFFSETS = { day: 29, night: 7 };
 
 function getThumbnailName({ exercise, situationIndex, coachIndex }) {
-  const { prefix, count, coachOffset } =
-    exercise.scene === 'night' ? NIGHT_THUMBNAILS : DAY_THUMBNAILS;
-  const thumbnailNumber = ((situationIndex + coachIndex * coachOffset) % count) + 1;
-  return `${prefix}-${String(thumbnailNumber).padStart(3, '0')}`;
+  const setName = exercise.scene === 'night' ? 'night' : 'day';
+  const index = (situationIndex + coachIndex * COACH_OFFSETS[setName]) % THUMBNAIL_COUNTS[setName];
+  return formatThumbnailName(setName, index);
 }
 
 /** Returns { id, situation, exercise, thumbnailName } for every pair of situation and coach. */

@@ -6,6 +6,7 @@ import { EXERCISES } from '../library/exercises/index.js';
 import { createShot } from '../renderer/scenes/shot.js';
 import { STILL_SETS } from '../renderer/stills/stillSets.js';
 import { encodeVideo, getFrameCount } from '../renderer/video/encodeVideo.js';
+import { writeScriptHash } from '../renderer/video/scriptHashes.js';
 
 const REPOSITORY_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 
@@ -33,6 +34,7 @@ function createVideoJob(exercise) {
       await prepareOutputPath(`content/media/videos/${exercise.id}.mp4`),
       onFrame,
     );
+    await writeScriptHash(exercise);
   }
   return { name: exercise.id, frameCount: getFrameCount(shot), renderFiles };
 }

@@ -14,7 +14,7 @@ const PINE_PATH =
 const LEAF_PATH = 'M0 0C-9-8-8-22 0-32C8-22 9-8 0 0Z';
 const PALM_LEAF_PATH = 'M0 0C12-18 38-16 52 6C36-4 18-5 0 0Z';
 
-export function drawLeaf(context, transform, color) {
+function drawLeaf(context, transform, color) {
   drawTransformed(context, transform, () => fillPath(context, LEAF_PATH, color));
 }
 

@@ -1,4 +1,5 @@
 import { createCanvas } from '@napi-rs/canvas';
+import { THUMBNAIL_COUNTS, formatThumbnailName } from '../../library/thumbnails.js';
 import { addOpacity } from '../drawing/color.js';
 import { createRandom } from '../drawing/random.js';
 import { createVerticalGradient, fillRectangle } from '../drawing/shapes.js';
@@ -8,15 +9,15 @@ import { drawBirds, drawCloud, drawMoon, drawSparkle, drawStars, drawSun } from 
 import { LANDSCAPE_SIZE } from '../scenery/terrain.js';
 
 const THUMBNAIL_SETS = {
-  day: { count: 180, motifs: DAY_MOTIFS, palettes: Object.values(DAY_PALETTES) },
-  night: { count: 48, motifs: NIGHT_MOTIFS, palettes: Object.values(NIGHT_PALETTES) },
+  day: { motifs: DAY_MOTIFS, palettes: Object.values(DAY_PALETTES) },
+  night: { motifs: NIGHT_MOTIFS, palettes: Object.values(NIGHT_PALETTES) },
 };
 
 /** Returns { name, drawMotif, palette } for every thumbnail, from day-001 to night-048. */
 export function listThumbnails() {
-  return Object.entries(THUMBNAIL_SETS).flatMap(([prefix, { count, motifs, palettes }]) =>
-    Array.from({ length: count }, (_, index) => ({
-      name: `${prefix}-${String(index + 1).padStart(3, '0')}`,
+  return Object.entries(THUMBNAIL_SETS).flatMap(([setName, { motifs, palettes }]) =>
+    Array.from({ length: THUMBNAIL_COUNTS[setName] }, (_, index) => ({
+      name: formatThumbnailName(setName, index),
       drawMotif: motifs[index % motifs.length],
       palette: palettes[index % palettes.length],
     })),
