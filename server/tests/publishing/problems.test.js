@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
-import { appendFile, readdir, rm } from 'node:fs/promises';
+import { appendFile, readdir, rm, truncate } from 'node:fs/promises';
 import path from 'node:path';
 import { after, beforeEach, test } from 'node:test';
+import { generateMedia } from './mediaFixtures.js';
 import { createPublishingFixture } from './publishingFixture.js';
 
 const LONG_TITLE = 'x'.repeat(121);
@@ -158,4 +159,11 @@ test('an invalid id is not reported again on the rows that refer to it', async (
   await writeSourceFile('coaches.csv', 'id,name,specialty,bio,photo\nnoor k,Noor,Calm,Hi,noor.jpg');
 
   assert.deepEqual(await listProblemLocations(), [['coaches.csv', 2, 'id']]);
+});
+
+test('a partly copied photo is refused', async () => {
+  await generateMedia(fixture.directory, 'noor.jpg', '-f lavfi -i testsrc -frames:v 1');
+  await truncate(path.join(fixture.directory, 'noor.jpg'), 4000);
+
+  await assert.rejects(publishContent(), /column photo: "noor.jpg" is not a readable JPEG/);
 });

@@ -28,9 +28,10 @@ export function getImageOutputArguments(outputPath, precedingFilters = []) {
   ];
 }
 
+/** Decodes strictly, because ffmpeg would otherwise fill in the missing part of a truncated JPEG. */
 export async function checkImage(sourcePath) {
   await runFfmpeg(
-    ['-xerror', ...getInputArguments(sourcePath), '-f', 'null', '-'],
+    ['-xerror', '-err_detect', 'explode', ...getInputArguments(sourcePath), '-f', 'null', '-'],
     'is not a readable JPEG, PNG or WebP image. Export it as one of those.',
   );
 }
