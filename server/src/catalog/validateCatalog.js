@@ -99,7 +99,8 @@ export function validateCatalog(input, storedCatalog) {
   // An invalid record still counts as present, so that one mistake yields one problem.
   const coachesById = indexById([...storedCatalog.coaches, ...input.coaches]);
   const classesById = indexById([...storedCatalog.classes, ...input.classes]);
-  const allSeries = [...indexById([...storedCatalog.series, ...records.series]).values()];
+  const seriesById = indexById([...storedCatalog.series, ...input.series]);
+  const allSeries = [...seriesById.values()].filter(({ classIds }) => Array.isArray(classIds));
   const inputClassIds = new Set(input.classes.map(({ id }) => id));
 
   const problems = [

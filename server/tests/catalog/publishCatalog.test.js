@@ -157,6 +157,15 @@ test('a class can be withdrawn together with its series', async () => {
   assert.deepEqual(summary.classes.changed, ['class-1']);
 });
 
+test('an invalid title on a withdrawn series causes no problem for its withdrawn class', async () => {
+  const locations = await getProblemLocations({
+    classes: [buildClass({ isWithdrawn: true })],
+    series: [buildSeries({ isWithdrawn: true, title: '' })],
+  });
+
+  assert.deepEqual(locations, ['series series-1 title']);
+});
+
 test('a new series cannot include a withdrawn class', async () => {
   await publishCatalog(database, { classes: [buildClass({ id: 'class-9', isWithdrawn: true })] });
 
