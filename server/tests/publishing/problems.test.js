@@ -167,3 +167,16 @@ test('a partly copied photo is refused', async () => {
 
   await assert.rejects(publishContent(), /column photo: "noor.jpg" is not a readable JPEG/);
 });
+
+test('a bad cell in a series does not hide its withdrawn class', async () => {
+  await writeClasses({ withdrawn: 'Yes' });
+  await writeSourceFile(
+    'series.csv',
+    `id,title,coach,description,classes\nweek,,noor,Daily,${'reset;'.repeat(8)}`,
+  );
+
+  assert.deepEqual(await listProblemLocations(), [
+    ['classes.csv', 2, 'withdrawn'],
+    ['series.csv', 2, 'title'],
+  ]);
+});
