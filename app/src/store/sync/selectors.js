@@ -1,4 +1,2 @@
-export const selectSyncStatus = (state) => state.sync.status;
-
 /** True until the current sync has ended, with or without success. */
 export const selectIsSyncPending = (state) => ['idle', 'running'].includes(state.sync.status);
