@@ -1,3 +1,4 @@
+const { APP_ID } = require('@leeway/domain/access/products.js');
 const { version } = require('./package.json');
 const blockedPermissions = require('./plugins/blockedPermissions');
 
@@ -5,9 +6,9 @@ const blockedPermissions = require('./plugins/blockedPermissions');
 const ASSET_DIRECTORY = '../app/assets';
 const PLUGIN_DIRECTORY = '../app/plugins';
 
-const APPLICATION_ID = 'app.leeway.mobile';
 const BUILD_NUMBER = 1;
 const BRAND_COLOR = '#166CB5';
+const DARK_BACKGROUND_COLOR = '#0B1420';
 
 module.exports = {
   name: 'Leeway',
@@ -19,12 +20,12 @@ module.exports = {
   primaryColor: BRAND_COLOR,
   icon: `${ASSET_DIRECTORY}/icon.png`,
   ios: {
-    bundleIdentifier: APPLICATION_ID,
+    bundleIdentifier: APP_ID,
     buildNumber: String(BUILD_NUMBER),
     config: { usesNonExemptEncryption: false },
   },
   android: {
-    package: APPLICATION_ID,
+    package: APP_ID,
     versionCode: BUILD_NUMBER,
     adaptiveIcon: {
       foregroundImage: `${ASSET_DIRECTORY}/adaptive-icon.png`,
@@ -42,6 +43,8 @@ module.exports = {
   plugins: [
     // Health Connect requires API level 26.
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    // The app is in English, and Android would mirror it on a phone set to Arabic or Hebrew.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-notifications',
       { icon: `${ASSET_DIRECTORY}/notification-icon.png`, color: BRAND_COLOR },
@@ -53,13 +56,14 @@ module.exports = {
         image: `${ASSET_DIRECTORY}/splash-icon.png`,
         imageWidth: 220,
         backgroundColor: BRAND_COLOR,
+        dark: { backgroundColor: DARK_BACKGROUND_COLOR },
       },
     ],
     [
       'react-native-health',
       {
         healthSharePermission:
-          'Leeway reads your sleep, heart rate variability, resting heart rate and steps to work out your Mental Fitness score. This data stays on your phone.',
+          'Leeway reads your sleep, heart-rate variability, resting heart rate and steps to work out your Mental Fitness score. This data stays on your phone.',
         healthUpdatePermission: 'Leeway only reads your health data. It never adds or changes any.',
       },
     ],

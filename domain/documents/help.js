@@ -31,7 +31,7 @@ export function buildHelpSections({ operatorContact }) {
       heading: 'How does the Mental Fitness score work?',
       paragraphs: [
         'The score runs from 0 to 100 and is worked out on your phone. Sleep counts for 40%, against a goal of 8 hours. Resilience to stress counts for 35%. Activity counts for 25%, against a goal of 8,000 steps. If a part is missing, the others make up the score.',
-        'Resilience compares your heart rate variability with your own previous two weeks, so 50 is typical for you. It needs a wearable and five earlier days of readings.',
+        'Resilience compares your heart-rate variability with your own previous two weeks, so 50 is typical for you. It needs a wearable and five earlier days of readings.',
         'The score is a guide to your habits, not a diagnosis.',
       ],
     },
@@ -39,7 +39,7 @@ export function buildHelpSections({ operatorContact }) {
       heading: 'Why is my score missing?',
       paragraphs: [
         'The score needs Leeway Plus and permission to read Apple Health or Health Connect. Open Settings and choose Health data to connect again.',
-        'If it is connected, check that your watch or ring shares its data with Apple Health or Health Connect. Some wearables keep heart rate variability in their own app.',
+        'If it is connected, check that your watch or ring shares its data with Apple Health or Health Connect. Some wearables keep heart-rate variability in their own app.',
       ],
     },
     {

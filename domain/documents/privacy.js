@@ -10,7 +10,7 @@ export function buildPrivacySections({ operatorName, operatorContact }) {
     {
       heading: 'Health data stays on your phone',
       paragraphs: [
-        'With your permission, Leeway reads your sleep, heart rate variability, resting heart rate and steps from Apple Health or Health Connect. It uses them only to work out and explain your Mental Fitness score. It never writes to your health store.',
+        'With your permission, Leeway reads your sleep, heart-rate variability, resting heart rate and steps from Apple Health or Health Connect. It uses them only to work out and explain your Mental Fitness score. It never writes to your health store.',
         'These readings and your scores are never sent to us or to anyone else, and Leeway keeps them out of your phone’s backups. They leave your phone only if you export your data and share the file yourself.',
         'You can withdraw permission in Apple Health or Health Connect. Signing out or deleting your account erases Leeway’s copy.',
       ],

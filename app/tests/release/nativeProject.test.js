@@ -106,6 +106,12 @@ function defineAndroidTests() {
     );
   });
 
+  test('the layout is not mirrored for right-to-left languages', () => {
+    expect(readProjectFile(`${MAIN_DIRECTORY}/res/values/strings.xml`)).toMatch(
+      /supportsRTL.*>false</,
+    );
+  });
+
   test('the launcher, splash and notification images exist', () => {
     expect(listFileNames(`${MAIN_DIRECTORY}/res`)).toEqual(
       expect.arrayContaining([
