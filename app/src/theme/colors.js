@@ -6,7 +6,7 @@ const OVERLAY_COLORS = {
   onPlayerMuted: '#D6E9F7',
   scrim: 'rgba(0, 0, 0, 0.5)',
   mediaScrim: 'rgba(9, 20, 38, 0.66)',
-  mediaScrimTransparent: 'rgba(9, 20, 38, 0)',
+  mediaPanel: 'rgba(9, 20, 38, 0.82)',
   favourite: '#FF8A9B',
   star: '#FBBF24',
   transparent: 'transparent',

@@ -3,7 +3,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 
 import { LOADING_TIMEOUT_MS } from '../../src/adapters/video/createPlayback';
 import { launchSignedInApp, pressButton } from '../support/app';
-import { setAirplaneMode } from '../support/device';
+import { returnToApp, setAirplaneMode } from '../support/device';
 import { getAlivePlayers, getVisiblePlayer } from '../support/mocks/expoVideo';
 import { fetchFromServer, getRequests } from '../support/network';
 import { leavePlayer, loadClassVideo, playClassFor } from '../support/playback';
@@ -30,6 +30,15 @@ test('a paid class that a free member opens directly leads to the Paywall', asyn
   await pressButton('Unlock this class');
 
   expect(await screen.findByText('Restore purchase')).toBeOnTheScreen();
+});
+
+test('a paid class asks a subscriber who has been offline for 73 hours to go online', async () => {
+  await launchPlayer('deadline', { isSubscriber: true });
+  setAirplaneMode(true);
+
+  returnToApp(Date.now() + 73 * millisecondsInHour);
+
+  expect(await screen.findByText(/^Go online for a moment/)).toBeOnTheScreen();
 });
 
 describe('a failed video', () => {

@@ -13,7 +13,7 @@ const BACKGROUNDS_BY_TEXT_TOKEN = {
   textBody: [...SURFACES, ...CONTAINERS, 'completionGradient'],
   textSecondary: SURFACES,
   onPrimary: ['primaryGradient', 'nightGradient', 'playerBackground', 'destructive', 'mediaScrim'],
-  onPlayerMuted: ['playerBackground', 'nightGradient'],
+  onPlayerMuted: ['playerBackground', 'nightGradient', 'mediaPanel'],
   surface: TONES,
 };
 

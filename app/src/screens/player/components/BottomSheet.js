@@ -3,21 +3,28 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CrisisLine } from '../../../components/CrisisLine';
 import { createStylesHook } from '../../../theme/createStylesHook';
+import { useLargeText } from '../../../theme/useLargeText';
 
-/** A surface over the video. children scroll; `actions` and the crisis line stay in view. */
+/** A surface over the video. children scroll, above `actions` and the crisis line. */
 export function BottomSheet({ actions, hasCrisisLine, children }) {
   const insets = useSafeAreaInsets();
   const styles = useStyles();
+  const isTextLarge = useLargeText();
+  const footer = (
+    <View style={[styles.footer, !hasCrisisLine && styles.paddedFooter]}>
+      {actions}
+      {hasCrisisLine && <CrisisLine />}
+    </View>
+  );
 
+  // With large text, a pinned footer would leave no room for children.
   return (
     <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        {children}
+      <ScrollView alwaysBounceVertical={false}>
+        <View style={styles.content}>{children}</View>
+        {isTextLarge && footer}
       </ScrollView>
-      <View style={[styles.footer, !hasCrisisLine && styles.paddedFooter]}>
-        {actions}
-        {hasCrisisLine && <CrisisLine />}
-      </View>
+      {!isTextLarge && footer}
     </View>
   );
 }
@@ -25,7 +32,7 @@ export function BottomSheet({ actions, hasCrisisLine, children }) {
 const useStyles = createStylesHook(({ colors, radius, spacing }) => ({
   sheet: {
     flexShrink: 1,
-    marginTop: -spacing.xl,
+    marginTop: spacing.sm,
     overflow: 'hidden',
     borderTopLeftRadius: radius.dialog,
     borderTopRightRadius: radius.dialog,

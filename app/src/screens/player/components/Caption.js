@@ -46,14 +46,10 @@ export function Caption({ playback, captionsPath }) {
 
 const useStyles = createStylesHook(({ colors, radius, spacing }) => ({
   caption: {
-    zIndex: 1,
     alignSelf: 'center',
-    marginHorizontal: spacing.md,
-    // The caption overlaps the scrim's fade, which keeps it below the video's own text.
-    marginBottom: -spacing.xl,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
-    borderRadius: radius.control,
-    backgroundColor: colors.mediaScrim,
+    borderRadius: radius.card,
+    backgroundColor: colors.mediaPanel,
   },
 }));

@@ -66,6 +66,7 @@ export function ClassPlayer({ videoClass }) {
     <View style={styles.screen}>
       <StatusBar style="light" />
       <VideoSurface playback={playback} posterPath={hasFailed ? videoClass.thumbPath : null} />
+      {prompt.isVisible && <View style={styles.scrim} />}
       {isOverlayMounted && <PlayerHeader videoClass={videoClass} onOpenDetails={openDetails} />}
       {isOverlayMounted && renderPanel()}
       {areDetailsOpen && (
@@ -77,4 +78,5 @@ export function ClassPlayer({ videoClass }) {
 
 const useStyles = createStylesHook(({ colors }) => ({
   screen: { flex: 1, justifyContent: 'space-between', backgroundColor: colors.playerBackground },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.mediaScrim },
 }));

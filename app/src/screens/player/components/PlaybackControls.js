@@ -16,7 +16,6 @@ import { createStylesHook } from '../../../theme/createStylesHook';
 import { useTheme } from '../../../theme/useTheme';
 import { usePlaybackState } from '../usePlayback';
 import { Caption } from './Caption';
-import { Scrim } from './Scrim';
 import { Scrubber } from './Scrubber';
 
 export function PlaybackControls({ playback, videoClass, hasCrisisLine }) {
@@ -29,10 +28,10 @@ export function PlaybackControls({ playback, videoClass, hasCrisisLine }) {
   const { captionsPath, durationSec } = videoClass;
 
   return (
-    <View>
+    <View style={[styles.controls, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
       {!isPaused && <KeepAwake />}
       {captionsPath && areCaptionsOn && <Caption playback={playback} captionsPath={captionsPath} />}
-      <Scrim edge="bottom" style={[styles.panel, { paddingBottom: insets.bottom + spacing.sm }]}>
+      <View style={styles.panel}>
         <View style={styles.transport}>
           <IconButton
             icon={isPaused ? Play : Pause}
@@ -57,12 +56,13 @@ export function PlaybackControls({ playback, videoClass, hasCrisisLine }) {
         <AppText variant="caption" color="onPlayerMuted" align="center" maxFontSizeMultiplier={1.3}>
           Leeway is not a medical service.
         </AppText>
-      </Scrim>
+      </View>
     </View>
   );
 }
 
-const useStyles = createStylesHook(({ spacing }) => ({
-  panel: { paddingHorizontal: spacing.md },
+const useStyles = createStylesHook(({ colors, radius, spacing }) => ({
+  controls: { gap: spacing.xs, paddingHorizontal: spacing.sm },
+  panel: { padding: spacing.sm, borderRadius: radius.dialog, backgroundColor: colors.mediaPanel },
   transport: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 }));

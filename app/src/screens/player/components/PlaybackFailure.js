@@ -18,7 +18,7 @@ const LOAD_FAILURE = {
 const OFFLINE_FAILURE = {
   icon: WifiOff,
   title: 'Connect to play',
-  hint: 'This class will start when you’re back online. Calm now works without a connection.',
+  hint: 'This class will load when you’re back online. Calm now works without a connection.',
 };
 
 export function PlaybackFailure({ isOnline, hasCrisisLine, onRetry }) {

@@ -16,7 +16,6 @@ import { selectIsFavourite } from '../../../store/favourites/selectors';
 import { toggleFavourite } from '../../../store/favourites/thunks';
 import { createStylesHook } from '../../../theme/createStylesHook';
 import { useTheme } from '../../../theme/useTheme';
-import { Scrim } from './Scrim';
 
 /** Larger text would cover the video's own cues. ClassDetails repeats this text at full scale. */
 const MAX_FONT_SCALE = 1.3;
@@ -33,7 +32,7 @@ export function PlayerHeader({ videoClass, onOpenDetails }) {
   const facts = [coach.name, TECHNIQUE_LABELS[technique], formatDuration(durationSec)];
 
   return (
-    <Scrim edge="top" style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
+    <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
       <IconButton icon={X} label="Close" variant="onPrimary" onPress={() => navigation.goBack()} />
       <Touchable
         accessibilityLabel={`About this class: ${title}`}
@@ -71,16 +70,20 @@ export function PlayerHeader({ videoClass, onOpenDetails }) {
         isFilled={isFavourite}
         onPress={() => dispatch(toggleFavourite(id))}
       />
-    </Scrim>
+    </View>
   );
 }
 
-const useStyles = createStylesHook(({ minTargetSize, spacing }) => ({
+const useStyles = createStylesHook(({ colors, minTargetSize, radius, spacing }) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
+    paddingBottom: spacing.md,
+    borderBottomLeftRadius: radius.dialog,
+    borderBottomRightRadius: radius.dialog,
+    backgroundColor: colors.mediaPanel,
   },
   summary: { flex: 1, justifyContent: 'center', minHeight: minTargetSize },
   facts: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs },

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { CalmNowOffer } from '../../../components/CalmNowOffer';
 import { IconButton } from '../../../components/IconButton';
 import { RatingScale } from '../../../components/RatingScale';
@@ -27,20 +28,15 @@ export function PostClassPrompt({ prompt, hasCrisisLine, onReplay }) {
     <BottomSheet
       hasCrisisLine={hasCrisisLine}
       actions={
-        <View style={styles.row}>
-          <Button label="Skip" variant="secondary" onPress={skipAnswers} style={styles.fill} />
-          <Button
-            label="Done"
-            disabled={answers.mood === null}
-            onPress={submitAnswers}
-            style={styles.fill}
-          />
-        </View>
+        <ButtonRow>
+          <Button label="Skip" variant="secondary" onPress={skipAnswers} />
+          <Button label="Done" disabled={answers.mood === null} onPress={submitAnswers} />
+        </ButtonRow>
       }
     >
       {hasOffer && <CalmNowOffer onPress={openBreathingGuide} />}
-      <View style={styles.row}>
-        <AppText variant="title" accessibilityRole="header" style={styles.fill}>
+      <View style={styles.heading}>
+        <AppText variant="title" accessibilityRole="header" style={styles.question}>
           {QUESTION}
         </AppText>
         <IconButton icon={RotateCcw} label="Play again" variant="tinted" onPress={onReplay} />
@@ -61,6 +57,6 @@ export function PostClassPrompt({ prompt, hasCrisisLine, onReplay }) {
 }
 
 const useStyles = createStylesHook(({ spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  fill: { flex: 1 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  question: { flex: 1 },
 }));

@@ -29,13 +29,14 @@ export function VideoSurface({ playback, posterPath }) {
             nativeControls={false}
             allowsVideoFrameAnalysis={false}
             surfaceType="textureView"
-            playsInline
             style={styles.video}
           />
         )}
       </View>
       {isLoading && (
         <ActivityIndicator
+          accessible
+          accessibilityRole="progressbar"
           accessibilityLabel="Loading the class"
           size="large"
           color={colors.onPrimary}
