@@ -3,7 +3,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import Compass from 'lucide-react-native/icons/compass';
 import House from 'lucide-react-native/icons/house';
 import { useEffect, useState } from 'react';
-import { Animated, View } from 'react-native';
+import { Animated, Platform, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { GradientView } from '../components/GradientView';
@@ -19,6 +19,9 @@ const ICONS_BY_ROUTE_NAME = {
   Progress: ChartLine,
 };
 
+// VoiceOver announces "tab, 1 of 4" only inside a `tabbar`, a role that Android rejects.
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
   const [barWidth, setBarWidth] = useState(0);
@@ -32,7 +35,9 @@ export function TabBar({ state, navigation, insets }) {
 
   return (
     <View
-      accessibilityRole="tablist"
+      accessibilityRole={TAB_BAR_ROLE}
+      // View flattening would otherwise mount the tabs as siblings of the bar.
+      collapsable={false}
       onLayout={(event) => setBarWidth(event.nativeEvent.layout.width)}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
