@@ -16,7 +16,12 @@ export function Badge({ label, icon: Icon, tone = 'primary', isOnMedia = false, 
     <View style={[styles.badge, label && styles.labelledBadge, { backgroundColor }, style]}>
       {Icon && <Icon size={13} color={colors[labelColor]} strokeWidth={2.5} />}
       {label ? (
-        <AppText variant="caption" color={labelColor} maxFontSizeMultiplier={1.5}>
+        <AppText
+          variant="caption"
+          color={labelColor}
+          maxFontSizeMultiplier={1.5}
+          style={styles.label}
+        >
           {label}
         </AppText>
       ) : null}
@@ -36,4 +41,5 @@ const useStyles = createStylesHook(({ radius, spacing }) => ({
     borderRadius: radius.pill,
   },
   labelledBadge: { paddingHorizontal: spacing.sm },
+  label: { flexShrink: 1 },
 }));

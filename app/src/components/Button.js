@@ -1,6 +1,7 @@
 import { ActivityIndicator, View } from 'react-native';
 
 import { createStylesHook } from '../theme/createStylesHook';
+import { useLargeText } from '../theme/useLargeText';
 import { useTheme } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { GradientView } from './GradientView';
@@ -12,6 +13,7 @@ const LABEL_COLOR_BY_VARIANT = {
   destructive: 'onPrimary',
   text: 'primary',
   onPrimary: 'onPrimary',
+  onPrimaryText: 'onPrimary',
 };
 
 export function Button({
@@ -25,6 +27,7 @@ export function Button({
 }) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const isTextLarge = useLargeText();
   const labelColor = LABEL_COLOR_BY_VARIANT[variant];
   const Content = variant === 'primary' ? GradientView : View;
 
@@ -33,12 +36,12 @@ export function Button({
       accessibilityLabel={label}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
-      style={[styles.button, styles[variant], style]}
+      style={[styles.button, variant === 'primary' && styles.raisedButton, style]}
       {...touchableProps}
     >
-      <Content style={[styles.content, variant === 'text' && styles.textContent]}>
+      <Content style={[styles.content, styles[variant]]}>
         {isLoading && <ActivityIndicator color={colors[labelColor]} />}
-        {Icon && !isLoading && <Icon size={20} color={colors[labelColor]} />}
+        {Icon && !isLoading && !isTextLarge && <Icon size={20} color={colors[labelColor]} />}
         <AppText variant="button" color={labelColor} align="center" style={styles.label}>
           {label}
         </AppText>
@@ -49,24 +52,25 @@ export function Button({
 
 const useStyles = createStylesHook(({ colors, minTargetSize, radius, shadow, spacing }) => ({
   button: { borderRadius: radius.control },
-  primary: shadow.button,
-  secondary: {
-    backgroundColor: colors.surfaceMuted,
-    borderWidth: 1,
-    borderColor: colors.buttonBorder,
-  },
-  destructive: { backgroundColor: colors.destructive },
-  onPrimary: { borderWidth: 1, borderColor: colors.onPrimaryTrack },
+  raisedButton: shadow.button,
   content: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
     minHeight: 52,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radius.control,
   },
-  textContent: { minHeight: minTargetSize, paddingHorizontal: spacing.sm },
+  secondary: {
+    backgroundColor: colors.surfaceMuted,
+    borderWidth: 1,
+    borderColor: colors.buttonBorder,
+  },
+  destructive: { backgroundColor: colors.destructive },
+  onPrimary: { borderWidth: 1, borderColor: colors.onPrimary },
+  onPrimaryText: { paddingHorizontal: spacing.sm },
+  text: { minHeight: minTargetSize, paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
 }));

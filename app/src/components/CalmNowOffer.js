@@ -4,6 +4,7 @@ import Wind from 'lucide-react-native/icons/wind';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../theme/createStylesHook';
+import { useLargeText } from '../theme/useLargeText';
 import { useTheme } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
@@ -17,6 +18,7 @@ export function CalmNowOffer({ onPress }) {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const isTextLarge = useLargeText();
 
   return (
     <Touchable
@@ -25,7 +27,7 @@ export function CalmNowOffer({ onPress }) {
       onPress={onPress ?? (() => navigation.navigate('BreathingGuide'))}
       style={styles.offer}
     >
-      <IconTile icon={Wind} size={40} isRound isOnTint />
+      {!isTextLarge && <IconTile icon={Wind} size={40} isRound isOnTint />}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color="primary">
           {TITLE}
@@ -45,6 +47,8 @@ const useStyles = createStylesHook(({ colors, radius, spacing }) => ({
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.buttonBorder,
     borderRadius: radius.card,
     backgroundColor: colors.primaryContainer,
   },

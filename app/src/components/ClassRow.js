@@ -6,10 +6,10 @@ import { View } from 'react-native';
 import { createStylesHook } from '../theme/createStylesHook';
 import { useLargeText } from '../theme/useLargeText';
 import { AppText } from './AppText';
+import { Badge } from './Badge';
 import { Card } from './Card';
 import { formatDuration } from './formatting';
 import { getClassAccessibilityLabel } from './getClassAccessibilityLabel';
-import { IconTile } from './IconTile';
 import { Thumbnail } from './Thumbnail';
 
 export function ClassRow({
@@ -27,6 +27,9 @@ export function ClassRow({
     TECHNIQUE_LABELS[videoClass.technique],
     coachName,
   ];
+  const accessBadge = (
+    <Badge icon={isLocked ? Lock : Play} isOnMedia={isLocked} style={styles.badge} />
+  );
 
   return (
     <Card
@@ -34,7 +37,11 @@ export function ClassRow({
       onPress={() => onPress(videoClass)}
       style={styles.row}
     >
-      {!isTextLarge && <Thumbnail url={thumbnailUrl} style={styles.artwork} />}
+      {!isTextLarge && (
+        <Thumbnail url={thumbnailUrl} style={styles.artwork}>
+          {accessBadge}
+        </Thumbnail>
+      )}
       <View style={styles.details}>
         {reason ? (
           <AppText variant="caption" color="primary">
@@ -46,18 +53,20 @@ export function ClassRow({
           {details.filter(Boolean).join(' · ')}
         </AppText>
       </View>
-      <IconTile
-        icon={isLocked ? Lock : Play}
-        tone={isLocked ? 'accent' : 'primary'}
-        size={32}
-        isRound
-      />
+      {isTextLarge && accessBadge}
     </Card>
   );
 }
 
 const useStyles = createStylesHook(({ radius, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
-  artwork: { width: 72, height: 72, borderRadius: radius.control },
+  artwork: {
+    justifyContent: 'flex-end',
+    width: 80,
+    height: 80,
+    padding: spacing.xs,
+    borderRadius: radius.control,
+  },
+  badge: { alignSelf: 'flex-end' },
   details: { flex: 1, gap: 2 },
 }));

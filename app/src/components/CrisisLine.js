@@ -54,7 +54,7 @@ export function CrisisLine({ isOnDark = false }) {
       <AppText
         variant="label"
         color={color}
-        align="center"
+        align={Icon ? 'left' : 'center'}
         maxFontSizeMultiplier={1.5}
         style={styles.label}
       >

@@ -2,27 +2,22 @@ import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../theme/createStylesHook';
+import { useLargeText } from '../theme/useLargeText';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
 
-/** actions holds the props of each stacked Button. Android's back button calls onClose. */
-export function Dialog({
-  isVisible = true,
-  icon,
-  tone,
-  title,
-  message,
-  actions = [],
-  onClose,
-  children,
-}) {
+/**
+ * A modal that is open while mounted. actions holds the props of each Button, which stay in view
+ * when the content scrolls. Android's back button and VoiceOver's escape gesture call onClose.
+ */
+export function Dialog({ icon, tone, title, message, actions = [], onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isTextLarge = useLargeText();
 
   return (
     <Modal
-      visible={isVisible}
       transparent
       animationType="fade"
       statusBarTranslucent
@@ -30,20 +25,22 @@ export function Dialog({
       onRequestClose={onClose}
     >
       <View style={[styles.scrim, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-        <View style={styles.dialog} onAccessibilityEscape={onClose}>
+        <View aria-modal style={styles.dialog} onAccessibilityEscape={onClose}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-            {icon && <IconTile icon={icon} tone={tone} size={64} isRound style={styles.icon} />}
+            {icon && !isTextLarge && (
+              <IconTile icon={icon} tone={tone} size={64} isRound style={styles.icon} />
+            )}
             <AppText variant="title" align="center" accessibilityRole="header">
               {title}
             </AppText>
             {message ? <AppText align="center">{message}</AppText> : null}
             {children}
-            <View style={styles.actions}>
-              {actions.map((action) => (
-                <Button key={action.label} {...action} />
-              ))}
-            </View>
           </ScrollView>
+          <View style={styles.actions}>
+            {actions.map((action) => (
+              <Button key={action.label} {...action} />
+            ))}
+          </View>
         </View>
       </View>
     </Modal>
@@ -66,7 +63,7 @@ const useStyles = createStylesHook(({ colors, radius, spacing }) => ({
     borderRadius: radius.dialog,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.md, padding: spacing.xxl },
+  content: { gap: spacing.md, padding: spacing.xxl, paddingBottom: spacing.sm },
   icon: { alignSelf: 'center' },
-  actions: { gap: spacing.md, marginTop: spacing.sm },
+  actions: { gap: spacing.md, padding: spacing.xxl, paddingTop: spacing.md },
 }));

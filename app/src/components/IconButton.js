@@ -6,7 +6,6 @@ const VARIANT_COLORS = {
   plain: { foreground: 'textSecondary', background: 'transparent' },
   tinted: { foreground: 'primary', background: 'primaryContainer' },
   onPrimary: { foreground: 'onPrimary', background: 'onPrimaryOverlay' },
-  onMedia: { foreground: 'onPrimary', background: 'mediaScrim' },
 };
 
 export function IconButton({

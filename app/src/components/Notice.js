@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { getToneColors } from '../theme/colors';
 import { createStylesHook } from '../theme/createStylesHook';
+import { useLargeText } from '../theme/useLargeText';
 import { useTheme } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { TextLink } from './TextLink';
@@ -16,6 +17,7 @@ const BORDER_ALPHA_HEX = '33';
 export function Notice({ tone = 'primary', icon, title, message, actionLabel, onAction, style }) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const isTextLarge = useLargeText();
   const { foreground, background } = getToneColors(colors, tone);
   const Icon = icon ?? DEFAULT_ICON_BY_TONE[tone] ?? Info;
 
@@ -27,7 +29,7 @@ export function Notice({ tone = 'primary', icon, title, message, actionLabel, on
         style,
       ]}
     >
-      <Icon size={20} color={foreground} />
+      {!isTextLarge && <Icon size={20} color={foreground} />}
       <View style={styles.content}>
         {title ? (
           <AppText variant="bodyStrong" color={tone}>
@@ -43,6 +45,7 @@ export function Notice({ tone = 'primary', icon, title, message, actionLabel, on
           <TextLink
             label={actionLabel}
             color={tone}
+            isUnderlined
             accessibilityRole="button"
             onPress={onAction}
             style={styles.action}

@@ -1,13 +1,9 @@
-import Check from 'lucide-react-native/icons/check';
-import { View } from 'react-native';
-
 import { createStylesHook } from '../theme/createStylesHook';
-import { useTheme } from '../theme/useTheme';
+import { SelectionIndicator } from './SelectionIndicator';
 import { Touchable } from './Touchable';
 
 /** A card that is a checkbox by default; pass accessibilityRole="radio" for a single choice. */
 export function SelectionFrame({ isSelected, style, children, ...touchableProps }) {
-  const { colors } = useTheme();
   const styles = useStyles();
 
   return (
@@ -18,9 +14,7 @@ export function SelectionFrame({ isSelected, style, children, ...touchableProps 
       {...touchableProps}
     >
       {children}
-      <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
-        {isSelected && <Check size={14} color={colors.surface} strokeWidth={3.5} />}
-      </View>
+      <SelectionIndicator isSelected={isSelected} style={styles.indicator} />
     </Touchable>
   );
 }
@@ -37,17 +31,5 @@ const useStyles = createStylesHook(({ colors, radius, shadow, spacing }) => ({
     ...shadow.card,
   },
   selectedFrame: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
-  indicator: {
-    position: 'absolute',
-    top: spacing.md,
-    right: spacing.md,
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: 22,
-    height: 22,
-    borderWidth: 1.5,
-    borderColor: colors.controlBorder,
-    borderRadius: radius.pill,
-  },
-  selectedIndicator: { borderColor: colors.primary, backgroundColor: colors.primary },
+  indicator: { position: 'absolute', top: spacing.md, right: spacing.md },
 }));

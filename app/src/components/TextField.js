@@ -35,7 +35,7 @@ export function TextField({
           cursorColor={colors.primary}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={styles.input}
+          style={[styles.input, !trailingAction && styles.insetInput]}
           {...inputProps}
         />
         {trailingAction}
@@ -70,4 +70,5 @@ const useStyles = createStylesHook(({ colors, fonts, radius, spacing }) => ({
     fontSize: 16,
     color: colors.textPrimary,
   },
+  insetInput: { marginRight: spacing.md },
 }));

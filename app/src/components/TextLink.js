@@ -2,7 +2,13 @@ import { createStylesHook } from '../theme/createStylesHook';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-export function TextLink({ label, color = 'primary', style, ...touchableProps }) {
+export function TextLink({
+  label,
+  color = 'primary',
+  isUnderlined = false,
+  style,
+  ...touchableProps
+}) {
   const styles = useStyles();
 
   return (
@@ -12,7 +18,7 @@ export function TextLink({ label, color = 'primary', style, ...touchableProps })
       style={[styles.link, style]}
       {...touchableProps}
     >
-      <AppText variant="label" color={color}>
+      <AppText variant="label" color={color} style={isUnderlined && styles.underlinedLabel}>
         {label}
       </AppText>
     </Touchable>
@@ -26,4 +32,5 @@ const useStyles = createStylesHook(({ minTargetSize }) => ({
     minWidth: minTargetSize,
     minHeight: minTargetSize,
   },
+  underlinedLabel: { textDecorationLine: 'underline' },
 }));

@@ -6,7 +6,6 @@ const { regular, semiBold, bold } = FONT_FAMILIES;
 const SHARED_TOKENS = {
   fonts: FONT_FAMILIES,
   typography: {
-    display: { fontFamily: bold, fontSize: 64, lineHeight: 80 },
     metric: { fontFamily: bold, fontSize: 36, lineHeight: 44 },
     headline: { fontFamily: bold, fontSize: 24, lineHeight: 31 },
     title: { fontFamily: bold, fontSize: 18, lineHeight: 24 },

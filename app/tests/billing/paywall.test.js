@@ -144,10 +144,10 @@ test('prices load by themselves on reconnecting', async () => {
   expect(await screen.findByText(BUY_LABEL)).toBeOnTheScreen();
 });
 
-test('the Paywall links to the terms and the privacy policy', async () => {
+test('the Paywall links to the help, the terms and the privacy policy', async () => {
   await openPaywallFromSeries();
 
-  for (const title of ['Terms of use', 'Privacy policy']) {
+  for (const title of ['Help', 'Terms of use', 'Privacy policy']) {
     await pressControl('link', title);
     expect(await screen.findByRole('header', { name: title })).toBeOnTheScreen();
     await pressButton('Back');

@@ -61,6 +61,7 @@ export function BreathingGuideScreen({ navigation }) {
           color="onPrimary"
           align="center"
           accessibilityRole="header"
+          maxFontSizeMultiplier={1.4}
           style={styles.title}
         >
           Calm now
@@ -71,9 +72,8 @@ export function BreathingGuideScreen({ navigation }) {
         <Button
           icon={otherExercise.icon}
           label={otherExercise.switchLabel}
-          variant="onPrimary"
+          variant="onPrimaryText"
           onPress={() => setExercise(otherExercise)}
-          style={styles.switchButton}
         />
       </ScrollView>
       <View style={styles.footer}>
@@ -93,7 +93,6 @@ const useStyles = createStylesHook(({ colors, minTargetSize, spacing }) => ({
   },
   title: { flex: 1, marginRight: minTargetSize },
   content: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.xl },
-  switchButton: { borderWidth: 0 },
   footer: {
     marginHorizontal: spacing.xl,
     paddingVertical: spacing.xs,

@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 
 import { showErrorToast } from '../../adapters/toast';
 import { Button } from '../../components/Button';
+import { CalmNowOffer } from '../../components/CalmNowOffer';
 import { CrisisLine } from '../../components/CrisisLine';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../services/ServicesContext';
@@ -28,6 +29,7 @@ export function DocumentScreen({ navigation, route }) {
   return (
     <Screen title={title} onBack={navigation.goBack}>
       <DocumentSection icon={DOCUMENT_ICONS[documentId]} {...firstSection}>
+        {isHelp && <CalmNowOffer />}
         {isHelp && <CrisisLine />}
       </DocumentSection>
       {otherSections.map((section) => (

@@ -2,12 +2,12 @@ import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useState } from 'react';
-import { View } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { showErrorToast } from '../../adapters/toast';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -17,7 +17,6 @@ import { selectAccessStatus } from '../../store/entitlement/selectors';
 import { selectHealthAccess } from '../../store/health/selectors';
 import { healthPromptSkipped } from '../../store/health/slice';
 import { requestHealthAccess } from '../../store/health/thunks';
-import { createStylesHook } from '../../theme/createStylesHook';
 import { describeAccessProblem } from './accessProblems';
 import { HealthArtwork } from './components/HealthArtwork';
 import { HealthDataList } from './components/HealthDataList';
@@ -26,7 +25,6 @@ import { useOpenHealthSettings } from './useOpenHealthSettings';
 
 /** Shown once after onboarding as HealthSetup, and later as HealthPermission to reconnect. */
 export function HealthPermissionScreen({ navigation, route }) {
-  const styles = useStyles();
   const dispatch = useDispatch();
   const { storeName } = useServices().healthSource;
   const openHealthSettings = useOpenHealthSettings();
@@ -59,23 +57,17 @@ export function HealthPermissionScreen({ navigation, route }) {
       return <Button label={`Get ${storeName}`} onPress={openHealthSettings} />;
     }
     return (
-      <View style={styles.actions}>
+      <ButtonRow>
         {isSetup && (
           <Button
             label="Skip"
             variant="secondary"
             disabled={isRequesting}
             onPress={() => dispatch(healthPromptSkipped())}
-            style={styles.action}
           />
         )}
-        <Button
-          label="Allow"
-          isLoading={isRequesting}
-          onPress={handleAllow}
-          style={styles.action}
-        />
-      </View>
+        <Button label="Allow" isLoading={isRequesting} onPress={handleAllow} />
+      </ButtonRow>
     );
   }
 
@@ -113,8 +105,3 @@ export function HealthPermissionScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-const useStyles = createStylesHook(({ spacing }) => ({
-  actions: { flexDirection: 'row', gap: spacing.md },
-  action: { flex: 1 },
-}));

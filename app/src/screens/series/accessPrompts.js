@@ -7,7 +7,7 @@ export const ACCESS_PROMPTS = {
   },
   unverified: {
     title: 'Reconnect to open your series',
-    message: 'Go online for a moment so that we can confirm your subscription.',
-    actionLabel: 'Reconnect',
+    message: 'Go online for a moment so that Leeway can confirm your subscription.',
+    actionLabel: 'Confirm subscription',
   },
 };

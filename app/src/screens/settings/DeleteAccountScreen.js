@@ -9,6 +9,7 @@ import { IconTile } from '../../components/IconTile';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { createStylesHook } from '../../theme/createStylesHook';
+import { useLargeText } from '../../theme/useLargeText';
 import { useTheme } from '../../theme/useTheme';
 import { DeletionForm } from './components/DeletionForm';
 import { useManageSubscription } from './useManageSubscription';
@@ -24,9 +25,15 @@ export function DeleteAccountScreen({ navigation }) {
   const { colors } = useTheme();
   const styles = useStyles();
   const manageSubscription = useManageSubscription();
+  const isTextLarge = useLargeText();
 
+  // With large text, a pinned form would not fit above the keyboard.
   return (
-    <Screen title="Delete account" onBack={navigation.goBack} footer={<DeletionForm />}>
+    <Screen
+      title="Delete account"
+      onBack={navigation.goBack}
+      footer={!isTextLarge && <DeletionForm />}
+    >
       <View style={styles.heading}>
         <IconTile icon={CircleAlert} tone="error" size={64} isRound />
         <AppText variant="headline" align="center" accessibilityRole="header">
@@ -55,6 +62,7 @@ export function DeleteAccountScreen({ navigation }) {
           To keep a copy, choose Export my data in Settings first.
         </AppText>
       </Card>
+      {isTextLarge && <DeletionForm />}
     </Screen>
   );
 }

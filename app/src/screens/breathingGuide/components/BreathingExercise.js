@@ -19,7 +19,7 @@ const CUE_BY_PHASE = { inhale: 'Breathe in', exhale: 'Breathe out', paused: 'Pau
 /** One hint for each breath. */
 const HINTS = [
   'In through your nose, then slowly out',
-  'Ordinary breaths. Stop if you feel dizzy',
+  'Easy breaths. Stop if you feel dizzy',
   'Breathe in with the light taps',
   'Eyes open or closed, as you prefer',
   'Let your shoulders drop',
@@ -71,7 +71,7 @@ export function BreathingExercise({ onComplete }) {
           </AppText>
         )}
       </BreathingCircle>
-      <AppText color="onPlayerMuted" align="center">
+      <AppText variant="bodyStrong" color="onPrimary" align="center">
         {HINTS[step.breathNumber - 1]}
       </AppText>
     </ExerciseLayout>

@@ -76,5 +76,5 @@ const useStyles = createStylesHook(({ colors, radius, spacing }) => ({
     borderColor: colors.onPrimary,
     backgroundColor: colors.primaryGradient[1],
   },
-  nextButton: { alignSelf: 'stretch', borderColor: colors.onPrimary },
+  nextButton: { alignSelf: 'stretch' },
 }));

@@ -23,7 +23,7 @@ export function OffersView({ destination }) {
   const isTextLarge = useLargeText();
   const insets = useSafeAreaInsets();
   const safeAreaHeight = useWindowDimensions().height - insets.top - insets.bottom;
-  const isCompact = safeAreaHeight < MIN_FULL_LAYOUT_HEIGHT;
+  const isCompact = isTextLarge || safeAreaHeight < MIN_FULL_LAYOUT_HEIGHT;
   const { plans, reloadPlans } = usePlans();
   const { runningAction, notice, buyPlan, restorePurchase } = useCheckout();
   const [selectedProductId, setSelectedProductId] = useState(null);

@@ -46,6 +46,7 @@ const useStyles = createStylesHook(({ colors, radius, spacing }) => ({
     borderWidth: 3,
     borderColor: colors.background,
     borderRadius: radius.dialog,
+    backgroundColor: colors.divider,
   },
   center: { zIndex: 1 },
   left: {

@@ -1,17 +1,14 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
+import { SelectionIndicator } from '../../../components/SelectionIndicator';
 import { createStylesHook } from '../../../theme/createStylesHook';
-import { useTheme } from '../../../theme/useTheme';
 
 export const PLAN_CARD_MIN_HEIGHT = 60;
 
 export function PlanCard({ plan, isSelected, disabled, onPress }) {
-  const { colors } = useTheme();
   const styles = useStyles();
   const saving = plan.savingPercent > 0 ? `Save ${plan.savingPercent}%` : null;
   const labelParts = [plan.name, `${plan.displayPrice} a ${plan.period}`, saving];
@@ -25,11 +22,7 @@ export function PlanCard({ plan, isSelected, disabled, onPress }) {
       onPress={onPress}
       style={[styles.card, isSelected && styles.selectedCard]}
     >
-      {isSelected ? (
-        <CircleCheck size={26} color={colors.primaryContainer} fill={colors.primary} />
-      ) : (
-        <Circle size={26} color={colors.controlBorder} strokeWidth={1.5} />
-      )}
+      <SelectionIndicator isSelected={isSelected} />
       <View style={styles.content}>
         <View style={styles.name}>
           <AppText variant="button">{plan.name}</AppText>
@@ -48,7 +41,7 @@ const useStyles = createStylesHook(({ colors, spacing }) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.md,
     minHeight: PLAN_CARD_MIN_HEIGHT,
     padding: spacing.md,
     borderWidth: 2,

@@ -3,6 +3,7 @@ import { useDispatch } from 'react-redux';
 
 import { showErrorToast } from '../../../adapters/toast';
 import { Button } from '../../../components/Button';
+import { CalmNowOffer } from '../../../components/CalmNowOffer';
 import { EmptyState } from '../../../components/EmptyState';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { syncEntitlement } from '../../../store/entitlement/thunks';
@@ -28,6 +29,7 @@ export function VerificationView({ icon, tone, title, hint }) {
       footer={<Button label="Try again" isLoading={isRetrying} onPress={retryVerification} />}
     >
       <EmptyState icon={icon} tone={tone} title={title} hint={hint} />
+      <CalmNowOffer />
     </PaywallFrame>
   );
 }

@@ -8,16 +8,16 @@ import { useLargeText } from '../../../theme/useLargeText';
 /** An icon, two lines of text and an optional trailing node, read as one element. */
 export function DetailRow({ icon, tone, title, detail, trailing, accessibilityLabel }) {
   const styles = useStyles();
-  const isLargeText = useLargeText();
+  const isTextLarge = useLargeText();
 
   return (
     <View
       accessible
       accessibilityLabel={accessibilityLabel ?? `${title}. ${detail}`}
-      style={!isLargeText && styles.row}
+      style={!isTextLarge && styles.row}
     >
-      {!isLargeText && <IconTile icon={icon} tone={tone} size={40} />}
-      <View style={!isLargeText && styles.texts}>
+      {!isTextLarge && <IconTile icon={icon} tone={tone} size={40} />}
+      <View style={!isTextLarge && styles.texts}>
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="label" color="textSecondary">
           {detail}

@@ -16,13 +16,22 @@ export function HistoryFigure({ title, dayCount, summary, children }) {
     >
       <AppText variant="button">{title}</AppText>
       {children}
-      <AppText variant="label" color="textBody">
-        {summary}
-      </AppText>
+      <View style={styles.summary}>
+        <AppText variant="label" color="textBody">
+          {summary}
+        </AppText>
+      </View>
     </View>
   );
 }
 
-const useStyles = createStylesHook(({ spacing }) => ({
+const useStyles = createStylesHook(({ colors, radius, spacing }) => ({
   figure: { gap: spacing.sm },
+  summary: {
+    marginTop: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
+    backgroundColor: colors.surfaceMuted,
+  },
 }));

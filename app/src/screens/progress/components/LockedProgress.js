@@ -18,7 +18,8 @@ const TEXTS_BY_ACCESS_STATUS = {
   },
   unverified: {
     title: 'Your history is safe',
-    message: 'To see it again, go online for a moment so that Leeway can check your subscription.',
+    message:
+      'To see it again, go online for a moment so that Leeway can confirm your subscription.',
     actionLabel: 'Confirm subscription',
   },
 };

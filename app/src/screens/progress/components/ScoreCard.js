@@ -75,13 +75,13 @@ function LatestScoreCard() {
 function CardRow({ artwork, children, ...cardProps }) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const isLargeText = useLargeText();
+  const isTextLarge = useLargeText();
 
   return (
-    <Card style={!isLargeText && styles.row} {...cardProps}>
+    <Card style={!isTextLarge && styles.row} {...cardProps}>
       {artwork}
-      <View style={[styles.details, !isLargeText && styles.rowDetails]}>{children}</View>
-      {cardProps.onPress && !isLargeText && <ChevronRight size={20} color={colors.textSecondary} />}
+      <View style={[styles.details, !isTextLarge && styles.rowDetails]}>{children}</View>
+      {cardProps.onPress && !isTextLarge && <ChevronRight size={20} color={colors.textSecondary} />}
     </Card>
   );
 }
@@ -91,7 +91,6 @@ const useStyles = createStylesHook(({ spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     padding: spacing.lg,
-    paddingRight: spacing.sm,
   },
   spinner: { width: 48, height: 48 },
   details: { gap: spacing.xs },

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { IconTile } from '../../../components/IconTile';
 import { createStylesHook } from '../../../theme/createStylesHook';
+import { useLargeText } from '../../../theme/useLargeText';
 import { useTheme } from '../../../theme/useTheme';
 import { SUBSCORE_APPEARANCE } from '../subscoreAppearance';
 
@@ -10,6 +11,7 @@ import { SUBSCORE_APPEARANCE } from '../subscoreAppearance';
 export function SubscoreBar({ name, value }) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const isTextLarge = useLargeText();
   const { label, icon, tone } = SUBSCORE_APPEARANCE[name];
   const hasValue = value !== null;
 
@@ -19,7 +21,7 @@ export function SubscoreBar({ name, value }) {
       accessibilityLabel={`${label}: ${hasValue ? `${value} out of 100` : 'no score yet'}`}
       style={styles.row}
     >
-      <IconTile icon={icon} tone={tone} size={40} />
+      {!isTextLarge && <IconTile icon={icon} tone={tone} size={40} />}
       <View style={styles.details}>
         <View style={styles.labels}>
           <AppText variant="bodyStrong">{label}</AppText>

@@ -9,16 +9,15 @@ import { useSelector } from 'react-redux';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { IconTile } from '../../../components/IconTile';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { Touchable } from '../../../components/Touchable';
 import { selectHasEntitlement } from '../../../store/entitlement/selectors';
 import { selectFeaturedSeries } from '../../../store/seriesProgress/selectors';
 import { createStylesHook } from '../../../theme/createStylesHook';
-import { CONCERN_APPEARANCE } from '../../../theme/taxonomyAppearance';
-import { selectMainConcern } from '../selectors';
+import { useTheme } from '../../../theme/useTheme';
 import { getSeriesAccessibilityLabel } from '../seriesLabels';
 import { useSeriesActions } from '../useSeriesActions';
+import { SeriesArtwork } from './SeriesArtwork';
 import { SeriesHeading } from './SeriesHeading';
 import { SeriesProgressBar } from './SeriesProgressBar';
 
@@ -28,12 +27,13 @@ export function ContinueSeriesCard() {
 }
 
 function FeaturedSeries({ series, progress, isSuggestion, isDoneToday }) {
+  const { colors } = useTheme();
   const styles = useStyles();
   const isLocked = !useSelector(selectHasEntitlement);
-  const concern = useSelector((state) => selectMainConcern(state, series));
   const { openSeries, playDay } = useSeriesActions(series);
   const nextDayNumber = getNextSeriesDay(series, progress);
   const canContinue = !isSuggestion && !isLocked && nextDayNumber !== null;
+  const TrailingIcon = isLocked ? Lock : ChevronRight;
 
   return (
     <View style={styles.group}>
@@ -44,13 +44,11 @@ function FeaturedSeries({ series, progress, isSuggestion, isDoneToday }) {
           onPress={openSeries}
           style={styles.group}
         >
-          <SeriesHeading series={series} artwork={<IconTile {...CONCERN_APPEARANCE[concern]} />}>
-            <IconTile
-              icon={isLocked ? Lock : ChevronRight}
-              tone={isLocked ? 'accent' : 'primary'}
-              size={32}
-              isRound
-            />
+          <SeriesHeading
+            series={series}
+            artwork={<SeriesArtwork series={series} style={styles.artwork} />}
+          >
+            <TrailingIcon size={20} color={colors.textSecondary} />
           </SeriesHeading>
           <SeriesProgressBar series={series} progress={progress} />
         </Touchable>
@@ -68,6 +66,7 @@ function FeaturedSeries({ series, progress, isSuggestion, isDoneToday }) {
   );
 }
 
-const useStyles = createStylesHook(({ spacing }) => ({
+const useStyles = createStylesHook(({ radius, spacing }) => ({
   group: { gap: spacing.md },
+  artwork: { width: 56, height: 56, borderRadius: radius.control },
 }));

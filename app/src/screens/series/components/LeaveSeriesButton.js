@@ -14,17 +14,18 @@ export function LeaveSeriesButton({ seriesId }) {
   return (
     <>
       <Button label="Leave series" variant="text" onPress={() => setIsConfirming(true)} />
-      <Dialog
-        isVisible={isConfirming}
-        icon={DoorOpen}
-        title="Leave this series?"
-        message="Your completed days are kept, and you can pick it up again at any time."
-        actions={[
-          { label: 'Leave', onPress: () => dispatch(leaveSeries(seriesId)) },
-          { label: 'Keep going', variant: 'secondary', onPress: closeDialog },
-        ]}
-        onClose={closeDialog}
-      />
+      {isConfirming && (
+        <Dialog
+          icon={DoorOpen}
+          title="Leave this series?"
+          message="Your completed days are kept, and you can pick it up again at any time."
+          actions={[
+            { label: 'Leave', onPress: () => dispatch(leaveSeries(seriesId)) },
+            { label: 'Keep going', variant: 'secondary', onPress: closeDialog },
+          ]}
+          onClose={closeDialog}
+        />
+      )}
     </>
   );
 }

@@ -27,8 +27,8 @@ export function SeriesCard({ series, style }) {
       onPress={openSeries}
       style={[styles.card, !isTextLarge && styles.row, style]}
     >
-      <SeriesArtwork series={series} style={styles.artwork}>
-        {isLocked && <Badge icon={Lock} isOnMedia />}
+      <SeriesArtwork series={series} style={[styles.artwork, !isTextLarge && styles.rowArtwork]}>
+        {isLocked && <Badge icon={Lock} isOnMedia style={styles.lock} />}
       </SeriesArtwork>
       <View style={styles.content}>
         <SeriesHeading series={series} />
@@ -41,6 +41,13 @@ export function SeriesCard({ series, style }) {
 const useStyles = createStylesHook(({ radius, spacing }) => ({
   card: { padding: spacing.md, paddingRight: spacing.lg },
   row: { flexDirection: 'row' },
-  artwork: { width: 96, minHeight: 96, padding: spacing.xs, borderRadius: radius.control },
+  artwork: {
+    justifyContent: 'flex-end',
+    minHeight: 96,
+    padding: spacing.xs,
+    borderRadius: radius.control,
+  },
+  rowArtwork: { width: 96 },
+  lock: { alignSelf: 'flex-end' },
   content: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', gap: spacing.sm },
 }));

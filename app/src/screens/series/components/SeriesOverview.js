@@ -10,10 +10,8 @@ export function SeriesOverview({ series, progress }) {
 
   return (
     <Card>
-      <SeriesHeading
-        series={series}
-        artwork={<SeriesArtwork series={series} style={styles.artwork} />}
-      />
+      <SeriesArtwork series={series} style={styles.banner} />
+      <SeriesHeading series={series} />
       {series.description ? <AppText>{series.description}</AppText> : null}
       <SeriesProgressBar series={series} progress={progress} />
     </Card>
@@ -21,5 +19,12 @@ export function SeriesOverview({ series, progress }) {
 }
 
 const useStyles = createStylesHook(({ radius, spacing }) => ({
-  artwork: { width: 104, height: 104, marginRight: spacing.xs, borderRadius: radius.card },
+  // The negative margins cancel the card's padding.
+  banner: {
+    height: 150,
+    marginTop: -spacing.xl,
+    marginHorizontal: -spacing.xl,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
 }));

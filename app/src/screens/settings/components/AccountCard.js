@@ -11,12 +11,12 @@ import { useLargeText } from '../../../theme/useLargeText';
 
 export function AccountCard() {
   const styles = useStyles();
-  const isLargeText = useLargeText();
+  const isTextLarge = useLargeText();
   const email = useSelector(selectEmail);
 
   return (
     <Card accessible style={styles.card}>
-      {!isLargeText && <IconTile icon={UserRound} isRound />}
+      {!isTextLarge && <IconTile icon={UserRound} isRound />}
       <View style={styles.text}>
         <AppText variant="label" color="textSecondary">
           Signed in as

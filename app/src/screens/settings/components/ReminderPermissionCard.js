@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { selectShouldPromptForReminders } from '../../../store/reminders/selectors';
@@ -32,19 +33,14 @@ export function ReminderPermissionCard() {
         Leeway can suggest a class when you wake, during the day and before bed. You choose the
         times in Settings.
       </AppText>
-      <View style={styles.actions}>
+      <ButtonRow>
         <Button
           label="Not now"
           variant="secondary"
           onPress={() => dispatch(reminderPromptAnswered())}
-          style={styles.action}
         />
-        <Button
-          label="Remind me"
-          onPress={() => dispatch(requestPushPermission())}
-          style={styles.action}
-        />
-      </View>
+        <Button label="Remind me" onPress={() => dispatch(requestPushPermission())} />
+      </ButtonRow>
     </Card>
   );
 }
@@ -52,12 +48,4 @@ export function ReminderPermissionCard() {
 const useStyles = createStylesHook(({ spacing }) => ({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
-  // When the buttons stack, wrap-reverse puts the primary one first.
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap-reverse',
-    alignItems: 'center',
-    gap: spacing.md,
-  },
-  action: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -25,7 +25,7 @@ export function ReminderRow({ slot, time, isEnabled, disabled, onTimeChange, onT
   const { TimePicker } = useServices();
   const { colors } = useTheme();
   const styles = useStyles();
-  const isLargeText = useLargeText();
+  const isTextLarge = useLargeText();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { label, icon, tone } = SLOT_APPEARANCE[slot];
   const formattedTime = formatReminderTime(time);
@@ -43,7 +43,7 @@ export function ReminderRow({ slot, time, isEnabled, disabled, onTimeChange, onT
         onPress={() => setIsPickerOpen(true)}
         style={styles.timeButton}
       >
-        {!isLargeText && <IconTile icon={icon} tone={tone} size={40} />}
+        {!isTextLarge && <IconTile icon={icon} tone={tone} size={40} />}
         <View>
           <AppText variant="bodyStrong">{label}</AppText>
           <View style={styles.row}>

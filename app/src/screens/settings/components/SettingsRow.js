@@ -20,7 +20,7 @@ export function SettingsRow({
 }) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const isLargeText = useLargeText();
+  const isTextLarge = useLargeText();
 
   return (
     <Touchable
@@ -30,7 +30,7 @@ export function SettingsRow({
       style={styles.row}
       {...touchableProps}
     >
-      {!isLargeText && <IconTile icon={icon} tone={tone} size={40} />}
+      {!isTextLarge && <IconTile icon={icon} tone={tone} size={40} />}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={labelColor}>
           {label}
