@@ -1,5 +1,6 @@
 import Settings from 'lucide-react-native/icons/settings';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
 
 import { AppText } from '../../components/AppText';
@@ -18,6 +19,8 @@ import { Recommendations } from './components/Recommendations';
 
 export function HomeScreen({ navigation }) {
   const isOnline = useSelector(selectIsOnline);
+  // False on the first render, so that the cards below the fold do not delay the launch.
+  const shouldRenderAllCards = useDeferredValue(true, false);
   const settingsButton = (
     <IconButton
       icon={Settings}
@@ -40,12 +43,16 @@ export function HomeScreen({ navigation }) {
       )}
       <CheckInCard />
       <Recommendations />
-      <ReminderPermissionCard />
-      <ScoreCard />
-      <ContinueSeriesCard />
-      <AppText variant="caption" color="textSecondary" align="center">
-        Leeway is not a medical service.
-      </AppText>
+      {shouldRenderAllCards && (
+        <>
+          <ReminderPermissionCard />
+          <ScoreCard />
+          <ContinueSeriesCard />
+          <AppText variant="caption" color="textSecondary" align="center">
+            Leeway is not a medical service.
+          </AppText>
+        </>
+      )}
     </Screen>
   );
 }
