@@ -27,7 +27,7 @@ test('state stored in format version 1 opens whole', async () => {
     health: { access: 'granted', days: [{ date: '2026-03-10', sleepMin: 480 }] },
     playback: { areCaptionsOn: false },
     profile: { record: { concerns: ['burnout'] } },
-    reminders: { plan: [{ slot: 'day', date: '2026-03-10' }] },
+    reminders: { plan: [{ slot: 'morning', date: '2026-03-11' }] },
     seriesProgress: { items: [{ seriesId: 'focus', completedDays: [1] }] },
     sessions: { items: [{ classId: 'focus-1', completed: true }] },
   });
