@@ -4,7 +4,7 @@ import { readFile } from 'node:fs/promises';
 
 import { exportReleaseBundles } from '../benchmarks/bundles/exportReleaseBundles.js';
 
-for (const { platform, bundlePath } of await exportReleaseBundles()) {
+for (const { platform, bundlePath } of await exportReleaseBundles(['--source-maps'])) {
   const { sources } = JSON.parse(await readFile(`${bundlePath}.map`, 'utf8'));
   const devSources = sources.filter((source) => source.startsWith('/dev/'));
 
