@@ -1,3 +1,5 @@
+import './nativeControls.css';
+
 import { StyleSheet, View } from 'react-native';
 
 /** Limits the preview to the size of a large phone in a wider browser window. */

@@ -59,7 +59,7 @@ const useStyles = createStylesHook(({ colors, minTargetSize, radius, shadow, spa
     justifyContent: 'center',
     gap: spacing.sm,
     minHeight: 52,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radius.control,
   },
@@ -70,7 +70,6 @@ const useStyles = createStylesHook(({ colors, minTargetSize, radius, shadow, spa
   },
   destructive: { backgroundColor: colors.destructive },
   onPrimary: { borderWidth: 1, borderColor: colors.onPrimary },
-  onPrimaryText: { paddingHorizontal: spacing.sm },
-  text: { minHeight: minTargetSize, paddingHorizontal: spacing.sm },
+  text: { minHeight: minTargetSize },
   label: { flexShrink: 1 },
 }));

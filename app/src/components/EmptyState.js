@@ -34,5 +34,5 @@ const useStyles = createStylesHook(({ colors, spacing }) => ({
     paddingVertical: spacing.xl,
   },
   icon: { marginBottom: spacing.xs, borderWidth: 1, borderColor: colors.divider },
-  action: { minWidth: 180, maxWidth: '100%', marginTop: spacing.md },
+  action: { minWidth: 208, maxWidth: '100%', marginTop: spacing.md },
 }));

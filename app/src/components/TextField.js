@@ -62,10 +62,7 @@ const useStyles = createStylesHook(({ colors, fonts, radius, spacing }) => ({
   invalidFrame: { borderColor: colors.error, boxShadow: `0px 0px 0px 1px ${colors.error}` },
   input: {
     flex: 1,
-    minWidth: 0,
     minHeight: 48,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
     fontFamily: fonts.regular,
     fontSize: 16,
     color: colors.textPrimary,

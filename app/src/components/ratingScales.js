@@ -37,3 +37,10 @@ export const RATING_SCALES = {
 export function getRatingOption(variant, value) {
   return RATING_SCALES[variant].options[value - 1];
 }
+
+/** Returns both answers, such as 'Mood: Low · Stress: High'. A line breaks only between them. */
+export function formatRatings({ mood, stress }) {
+  const moodLabel = getRatingOption('mood', mood).label;
+  const stressLabel = getRatingOption('stress', stress).label;
+  return `Mood:\u00A0${moodLabel} · Stress:\u00A0${stressLabel}`;
+}

@@ -45,14 +45,16 @@ describe('Welcome', () => {
     expect(await screen.findByText(/not a medical service/)).toBeOnTheScreen();
   });
 
-  test.each(['Help', 'Privacy', 'Terms'])('opens %s without an account', async (label) => {
-    await launchApp();
+  test.each(['Help', 'Privacy policy', 'Terms of use'])(
+    'opens %s without an account',
+    async (label) => {
+      await launchApp();
 
-    await pressControl('link', label);
+      await pressControl('link', label);
 
-    const [screenTitle] = await screen.findAllByRole('header');
-    expect(screenTitle).toHaveTextContent(new RegExp(`^${label}`));
-  });
+      expect(await screen.findByRole('header', { name: label })).toBeOnTheScreen();
+    },
+  );
 
   test('explains an expired sign-in', async () => {
     await expireSignIn();

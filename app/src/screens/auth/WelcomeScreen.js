@@ -5,15 +5,13 @@ import { useSelector } from 'react-redux';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { DocumentLinks } from '../../components/DocumentLinks';
 import { Notice } from '../../components/Notice';
-import { TextLink } from '../../components/TextLink';
 import { useBottomInset } from '../../components/useBottomInset';
 import { selectIsSignInExpired } from '../../store/account/selectors';
 import { selectQueuedWriteCount } from '../../store/syncQueue/selectors';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { WelcomeHero } from './components/WelcomeHero';
-
-const LINK_LABELS_BY_DOCUMENT_ID = { help: 'Help', privacy: 'Privacy', terms: 'Terms' };
 
 export function WelcomeScreen({ navigation }) {
   const styles = useStyles();
@@ -42,15 +40,7 @@ export function WelcomeScreen({ navigation }) {
           <AppText variant="caption" color="textSecondary" align="center">
             Leeway is not a medical service. In an emergency, call your local emergency number.
           </AppText>
-          <View style={styles.links}>
-            {Object.entries(LINK_LABELS_BY_DOCUMENT_ID).map(([documentId, label]) => (
-              <TextLink
-                key={documentId}
-                label={label}
-                onPress={() => navigation.navigate('Document', { documentId })}
-              />
-            ))}
-          </View>
+          <DocumentLinks />
         </View>
       </View>
     </ScrollView>
@@ -66,10 +56,4 @@ const useStyles = createStylesHook(({ colors, spacing }) => ({
     backgroundColor: colors.background,
   },
   legal: { alignSelf: 'center', maxWidth: 300, marginTop: spacing.xs },
-  links: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.xxl,
-  },
 }));

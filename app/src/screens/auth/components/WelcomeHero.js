@@ -40,7 +40,7 @@ export function WelcomeHero() {
         >
           {'Feel better in\nunder a minute'}
         </AppText>
-        <AppText color="onPrimary" align="center">
+        <AppText color="onPrimary" align="center" maxFontSizeMultiplier={1.4}>
           Short, guided classes for stress, sleep and whatever today brings.
         </AppText>
       </GradientView>

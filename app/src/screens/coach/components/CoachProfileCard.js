@@ -8,9 +8,11 @@ import { Card } from '../../../components/Card';
 import { CoachAvatar } from '../../../components/CoachAvatar';
 import { MetricTiles } from '../../../components/MetricTiles';
 import { createStylesHook } from '../../../theme/createStylesHook';
+import { useLargeText } from '../../../theme/useLargeText';
 
 export function CoachProfileCard({ coach, photoUrl, totals, onChangeCoach }) {
   const styles = useStyles();
+  const isTextLarge = useLargeText();
   const metrics = [
     { label: 'Classes together', value: totals.classCount, icon: CircleCheck },
     { label: 'Minutes together', value: totals.minuteCount, icon: Clock, tone: 'accent' },
@@ -18,9 +20,9 @@ export function CoachProfileCard({ coach, photoUrl, totals, onChangeCoach }) {
 
   return (
     <Card>
-      <View style={styles.identity}>
+      <View style={!isTextLarge && styles.identity}>
         <CoachAvatar photoUrl={photoUrl} size={88} />
-        <View style={styles.names}>
+        <View style={!isTextLarge && styles.names}>
           <AppText variant="headline" accessibilityRole="header">
             {coach.name}
           </AppText>

@@ -30,6 +30,7 @@ export function FilterSheet({ filter, value, onSelect, onClose }) {
       <View style={styles.scrim}>
         <Pressable accessible={false} focusable={false} onPress={onClose} style={styles.backdrop} />
         <View
+          aria-modal
           onAccessibilityEscape={onClose}
           style={[styles.sheet, { paddingBottom: insets.bottom }]}
         >

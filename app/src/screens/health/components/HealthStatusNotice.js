@@ -14,7 +14,7 @@ function getNoticeProps({ access, isStoreEmpty, storeName, settingsHint }) {
   const problem = describeAccessProblem(access, storeName);
 
   if (access === 'denied') {
-    const message = `If Allow shows no prompt, turn access on yourself. ${settingsHint}`;
+    const message = `If Allow shows no prompt, switch access on by hand. ${settingsHint}`;
     return { tone: 'warning', title: problem.title, message, actionLabel: `Open ${storeName}` };
   }
   if (problem) {

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 
 import { formatClockTime } from '../../../components/dateFormatting';
-import { getRatingOption } from '../../../components/ratingScales';
+import { formatRatings, getRatingOption } from '../../../components/ratingScales';
 import { selectTimezone } from '../../../store/device/selectors';
 import { DetailRow } from './DetailRow';
 
@@ -9,7 +9,6 @@ import { DetailRow } from './DetailRow';
 export function CheckInRow({ checkIn, dateLabel }) {
   const timezone = useSelector(selectTimezone);
   const mood = getRatingOption('mood', checkIn.mood);
-  const stress = getRatingOption('stress', checkIn.stress);
   const details = [
     dateLabel,
     formatClockTime(checkIn.at, timezone),
@@ -22,9 +21,9 @@ export function CheckInRow({ checkIn, dateLabel }) {
     <DetailRow
       icon={mood.icon}
       tone={mood.tone}
-      title={`Mood: ${mood.label} · Stress: ${stress.label}`}
+      title={formatRatings(checkIn)}
       detail={details}
-      accessibilityLabel={`Check-in: mood ${mood.value} of 5, stress ${stress.value} of 5. ${details}`}
+      accessibilityLabel={`Check-in: mood ${checkIn.mood} of 5, stress ${checkIn.stress} of 5. ${details}`}
     />
   );
 }

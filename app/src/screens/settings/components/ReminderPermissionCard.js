@@ -11,10 +11,12 @@ import { selectShouldPromptForReminders } from '../../../store/reminders/selecto
 import { reminderPromptAnswered } from '../../../store/reminders/slice';
 import { requestPushPermission } from '../../../store/reminders/thunks';
 import { createStylesHook } from '../../../theme/createStylesHook';
+import { useLargeText } from '../../../theme/useLargeText';
 
 /** Explains reminders before the system prompt appears. It renders nothing once answered. */
 export function ReminderPermissionCard() {
   const styles = useStyles();
+  const isTextLarge = useLargeText();
   const dispatch = useDispatch();
   const shouldPrompt = useSelector(selectShouldPromptForReminders);
 
@@ -24,7 +26,7 @@ export function ReminderPermissionCard() {
   return (
     <Card>
       <View style={styles.heading}>
-        <IconTile icon={Bell} tone="accent" />
+        {!isTextLarge && <IconTile icon={Bell} tone="accent" />}
         <AppText variant="title" accessibilityRole="header" style={styles.title}>
           Want a gentle nudge?
         </AppText>
