@@ -2,20 +2,25 @@ import { useEffect, useState } from 'react';
 
 import { openStore } from './openStore';
 
+const OPENING_RESULT = { store: null, hasFailed: false };
+
 /** Opens the store, which is null until then, and starts its effects after the first render. */
 export function useOpenedStore(services) {
-  const [result, setResult] = useState({ store: null, hasFailed: false });
-  const [attemptCount, setAttemptCount] = useState(1);
+  const [result, setResult] = useState(OPENING_RESULT);
   const { store, startEffects, hasFailed } = result;
+  const isOpening = result === OPENING_RESULT;
 
+  // Attempts never overlap, because two stores would write to the same storage keys.
   useEffect(() => {
-    openStore(services).then(
-      (openedStore) => setResult({ ...openedStore, hasFailed: false }),
-      () => setResult({ store: null, hasFailed: true }),
-    );
-  }, [services, attemptCount]);
+    if (isOpening) {
+      openStore(services).then(
+        (openedStore) => setResult({ ...openedStore, hasFailed: false }),
+        () => setResult({ store: null, hasFailed: true }),
+      );
+    }
+  }, [isOpening, services]);
 
   useEffect(() => startEffects?.(), [startEffects]);
 
-  return { store, hasFailed, retryOpening: () => setAttemptCount(attemptCount + 1) };
+  return { store, hasFailed, retryOpening: () => setResult(OPENING_RESULT) };
 }

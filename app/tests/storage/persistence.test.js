@@ -2,7 +2,7 @@ import { Buffer } from 'node:buffer';
 
 import { buildCheckIn, buildClasses, buildSession } from '@leeway/server/tests/support/builders';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import Toast from 'react-native-toast-message';
 
 import { catalogChangesReceived } from '../../src/store/catalog/slice';
@@ -73,6 +73,19 @@ describe('with a signed-in member on disk', () => {
     await pressButton('Skip');
 
     expect(await screen.findByText(/Mood: Great/)).toBeOnTheScreen();
+  });
+
+  test('a double tap on "Try again" opens the storage once', async () => {
+    AsyncStorage.getItem.mockRejectedValueOnce(new Error('database is locked'));
+    renderApp(services);
+    const retryButton = await screen.findByRole('button', { name: 'Try again' });
+    AsyncStorage.getItem.mockClear();
+
+    fireEvent.press(retryButton);
+    fireEvent.press(retryButton);
+
+    const readKeys = AsyncStorage.getItem.mock.calls.flat();
+    expect(readKeys.filter((key) => key === 'leeway:catalog')).toHaveLength(1);
   });
 
   test('a read that takes a minute loses nothing', async () => {
