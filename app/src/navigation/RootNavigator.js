@@ -6,6 +6,7 @@ import { useReducedMotion } from '../theme/useReducedMotion';
 import { useTheme } from '../theme/useTheme';
 import { PUBLIC_SCREENS, SCREENS_BY_STAGE } from './screens';
 import { selectNavigationStage } from './selectNavigationStage';
+import { useState } from 'react';
 
 const Stack = createNativeStackNavigator();
 
@@ -27,8 +28,16 @@ function buildNavigationTheme({ isDark, colors }) {
 export function RootNavigator() {
   const theme = useTheme();
   const isMotionReduced = useReducedMotion();
-  const stage = useSelector(selectNavigationStage);
+  const accountStage = useSelector(selectNavigationStage);
+  // A change of stage closes every screen, so the end of loading waits for Calm now to close.
+  const [isLoadingStageHeld, setIsLoadingStageHeld] = useState(false);
+  const stage = isLoadingStageHeld ? 'accountLoading' : accountStage;
   const screens = { ...SCREENS_BY_STAGE[stage], ...PUBLIC_SCREENS };
+
+  function getScreenListeners({ route }) {
+    const shouldHoldStage = stage === 'accountLoading' && route.name === 'BreathingGuide';
+    return { focus: () => setIsLoadingStageHeld(shouldHoldStage) };
+  }
 
   function getScreenOptions({ route }) {
     const animation = ANIMATION_BY_ROUTE[route.name] ?? 'slide_from_right';
@@ -43,7 +52,7 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer theme={buildNavigationTheme(theme)}>
-      <Stack.Navigator screenOptions={getScreenOptions}>
+      <Stack.Navigator screenOptions={getScreenOptions} screenListeners={getScreenListeners}>
         <Stack.Group navigationKey={stage}>
           {Object.entries(screens).map(([name, getComponent]) => (
             <Stack.Screen key={name} name={name} getComponent={getComponent} />

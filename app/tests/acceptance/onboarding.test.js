@@ -1,11 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
-import { launchApp, pressButton, pressControl } from '../support/app';
+import { getStore, launchApp, pressButton, pressControl } from '../support/app';
 import { createMember } from '../support/members';
 import { interceptRequests, throwNetworkFailure } from '../support/network';
 import { signInThroughScreens } from '../support/signInFlow';
 import { TEST_CATALOG } from '../support/testCatalog';
+import { syncWithServer } from '../../src/store/sync/thunks';
 
 async function openOnboarding() {
   const member = await createMember({ profile: null });
@@ -126,4 +127,26 @@ test('onboarding starts after a failed catalog request is retried', async () => 
   await pressButton('Try again');
 
   expect(await screen.findByRole('header', { name: 'Step 1 of 3' })).toBeOnTheScreen();
+});
+
+describe('when the account finishes loading during Calm now', () => {
+  beforeEach(async () => {
+    interceptRequests(({ path }) => (path === '/catalog' ? throwNetworkFailure() : undefined));
+    await openOnboarding();
+    await screen.findByText('Your classes couldn’t load');
+    await pressButton('Calm now');
+
+    interceptRequests(null);
+    await act(() => getStore().dispatch(syncWithServer()));
+  });
+
+  test('the guide stays open', () => {
+    expect(screen.getByRole('header', { name: 'Calm now' })).toBeOnTheScreen();
+  });
+
+  test('closing the guide starts onboarding', async () => {
+    await pressButton('Close');
+
+    expect(await screen.findByRole('header', { name: 'Step 1 of 3' })).toBeOnTheScreen();
+  });
 });
