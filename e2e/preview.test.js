@@ -54,7 +54,7 @@ function waitForSessionUpload() {
 
 async function listSessions(email) {
   const { rows } = await environment.server.database.query(
-    `SELECT watched_sec, completed, video_path
+    `SELECT watched_sec, video_path
      FROM sessions
      JOIN accounts ON accounts.id = account_id
      JOIN classes ON classes.id = class_id

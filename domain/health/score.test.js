@@ -1,31 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { addDaysToDate } from '../time/localTime.js';
 import { computeScoreDay, computeScoreDays } from './score.js';
 import { getScoreCardState, summarizeLatestScore } from './scoreSummary.js';
+import { buildHealthDaysUntil } from '../tests/builders.js';
 
 const TODAY = '2026-05-12';
-const NO_METRICS = {
-  sleepMin: null,
-  sleepEfficiency: null,
-  hrvMs: null,
-  restingHr: null,
-  steps: null,
-};
-
-/** Returns consecutive HealthDay records; the last is today's. */
-function createDays(metricsList) {
-  return metricsList.map((metrics, index) => ({
-    date: addDaysToDate(TODAY, index + 1 - metricsList.length),
-    ...NO_METRICS,
-    ...metrics,
-  }));
-}
 
 const repeatDay = (dayCount, metrics = {}) => Array(dayCount).fill(metrics);
-const scoreToday = (...metricsList) => computeScoreDay(createDays(metricsList), TODAY);
-const summarizeDays = (...metricsList) => summarizeLatestScore(createDays(metricsList), TODAY);
+const scoreToday = (...metricsList) =>
+  computeScoreDay(buildHealthDaysUntil(TODAY, metricsList), TODAY);
+const summarizeDays = (...metricsList) =>
+  summarizeLatestScore(buildHealthDaysUntil(TODAY, metricsList), TODAY);
 
 test('480 min at 0.9 efficiency and 4000 steps without a baseline total 78', () => {
   assert.deepEqual(scoreToday({ sleepMin: 480, sleepEfficiency: 0.9, steps: 4000 }), {
@@ -115,7 +101,10 @@ test('the baseline excludes the 15th date before the scored date', () => {
 });
 
 test('computeScoreDay accepts healthDays in any order', () => {
-  const days = createDays([...repeatDay(5, { hrvMs: 40 }), { hrvMs: 48 }]).reverse();
+  const days = buildHealthDaysUntil(TODAY, [
+    ...repeatDay(5, { hrvMs: 40 }),
+    { hrvMs: 48 },
+  ]).reverse();
 
   assert.equal(computeScoreDay(days, TODAY).stress, 60);
 });

@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { buildCheckIn, buildClass, buildRankingInput, buildSession } from '../tests/builders.js';
+import {
+  buildCheckIn,
+  buildClass,
+  buildRankingInput,
+  buildSession,
+  buildStressClass,
+} from '../tests/builders.js';
 import { getBestSleepClass, rankPlayableClasses, recommendClasses } from './recommendClasses.js';
-
-function buildStressClass(id, overrides) {
-  return buildClass(id, { concerns: ['stress'], ...overrides });
-}
 
 function buildStressClasses(count, overrides) {
   return Array.from({ length: count }, (_, index) => buildStressClass(`tie-${index}`, overrides));
@@ -14,6 +16,10 @@ function buildStressClasses(count, overrides) {
 
 function getRecommendedIds(input) {
   return recommendClasses(buildRankingInput(input)).map(({ videoClass }) => videoClass.id);
+}
+
+function getRankedIds(input) {
+  return rankPlayableClasses({ ...buildRankingInput(input), count: 14 }).map(({ id }) => id);
 }
 
 function buildHelpfulSessions(classId) {
@@ -159,17 +165,17 @@ test('a subscriber gets the best three, whether free or paid', () => {
   assert.deepEqual(ids.sort(), ['tie-0', 'tie-1', 'tie-2']);
 });
 
-test('rankPlayableClasses omits locked classes and lists a repetition after a new class', () => {
-  const classes = [
-    ...LOCKED_CLASSES,
-    buildStressClass('completed', { causes: ['work'] }),
-    buildStressClass('new'),
-  ];
-  const input = buildRankingInput({ classes, sessions: [buildSession('completed')] });
+test('rankPlayableClasses omits locked classes', () => {
+  const classes = [...LOCKED_CLASSES, buildStressClass('free')];
 
-  const ids = rankPlayableClasses({ ...input, count: 14 }).map(({ id }) => id);
+  assert.deepEqual(getRankedIds({ classes }), ['free']);
+});
 
-  assert.deepEqual(ids, ['new', 'completed']);
+test('rankPlayableClasses lists a repetition after a new class', () => {
+  const classes = [buildStressClass('completed', { causes: ['work'] }), buildStressClass('new')];
+  const sessions = [buildSession('completed')];
+
+  assert.deepEqual(getRankedIds({ classes, sessions }), ['new', 'completed']);
 });
 
 test('getBestSleepClass prefers a playable class of technique sleep', () => {

@@ -6,37 +6,19 @@ import fc from 'fast-check';
 import { DEFAULT_REMINDERS } from '../profile/defaultReminders.js';
 import { getElapsedReminders, planReminders } from './planReminders.js';
 import { getReminderId } from './slots.js';
-
-function createClass(id, overrides) {
-  return {
-    id,
-    videoPath: `${id}.mp4`,
-    coachId: 'theo',
-    technique: 'meditation',
-    concerns: ['stress'],
-    causes: [],
-    isFree: true,
-    ...overrides,
-  };
-}
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { buildRankingInput, buildStressClass } from '../tests/builders.js';
 
 function createPlan({ now, timezone = 'Europe/London', reminders, previousPlan = [], ...input }) {
-  return planReminders({
-    classes: [createClass('pause')],
-    checkIns: [],
-    sessions: [],
-    hasEntitlement: false,
-    profile: {
-      concerns: ['stress'],
-      causes: [],
-      coachId: 'maya',
-      timezone,
-      reminders: { ...DEFAULT_REMINDERS, ...reminders },
-    },
-    elapsedReminders: getElapsedReminders(previousPlan, new Date(now)),
-    now: new Date(now),
-    ...input,
-  });
+  return planReminders(
+    buildRankingInput({
+      classes: [buildStressClass('pause')],
+      profile: { timezone, reminders: { ...DEFAULT_REMINDERS, ...reminders } },
+      elapsedReminders: getElapsedReminders(previousPlan, new Date(now)),
+      now: new Date(now),
+      ...input,
+    }),
+  );
 }
 
 function listValues(plan, slot, key) {
@@ -174,8 +156,8 @@ describe('planReminders across DST and time zones', () => {
 });
 
 describe('planReminders classes', () => {
-  const coachClass = createClass('coach', { coachId: 'maya' });
-  const sleepClass = createClass('sleep', { technique: 'sleep' });
+  const coachClass = buildStressClass('coach', { coachId: 'maya' });
+  const sleepClass = buildStressClass('sleep', { technique: 'sleep' });
 
   test('each slot ranks classes for its own time of day', () => {
     const plan = createPlan({ now: EARLY_MORNING, classes: [coachClass, sleepClass] });
@@ -185,7 +167,7 @@ describe('planReminders classes', () => {
   });
 
   test('the 14 days of a slot have different classes', () => {
-    const classes = Array.from({ length: 20 }, (_, index) => createClass(`class-${index}`));
+    const classes = Array.from({ length: 20 }, (_, index) => buildStressClass(`class-${index}`));
 
     const plan = createPlan({ now: EARLY_MORNING, classes });
 
@@ -217,7 +199,7 @@ describe('planReminders properties', () => {
   ];
   const timeArbitrary = fc
     .integer({ min: 0, max: 1439 })
-    .map((minuteOfDay) => new Date(minuteOfDay * 60_000).toISOString().slice(11, 16));
+    .map((minuteOfDay) => new Date(minuteOfDay * millisecondsInMinute).toISOString().slice(11, 16));
   const settingsArbitrary = fc.record({
     timezone: fc.constantFrom(...TIMEZONES),
     reminders: fc.record({ morning: timeArbitrary, day: timeArbitrary, evening: timeArbitrary }),
@@ -256,7 +238,7 @@ describe('planReminders properties', () => {
   });
 
   test('no sequence of replans gives two reminders for one slot and date', () => {
-    const delayArbitrary = fc.integer({ min: 0, max: 20 * 3_600_000 });
+    const delayArbitrary = fc.integer({ min: 0, max: 20 * millisecondsInHour });
     const stepsArbitrary = fc.array(fc.tuple(delayArbitrary, settingsArbitrary), { minLength: 2 });
     const property = fc.property(nowArbitrary, stepsArbitrary, (startTime, steps) => {
       const firedReminders = [];

@@ -1,3 +1,5 @@
+import { addDaysToDate } from '../time/localTime.js';
+
 export const NOON = new Date('2026-03-10T12:00:00.000Z');
 
 /** Returns a free class that matches nothing in the Profile of buildRankingInput. */
@@ -15,6 +17,11 @@ export function buildClass(id, overrides) {
   };
 }
 
+/** Returns a class that matches only the concern in the Profile of buildRankingInput. */
+export function buildStressClass(id, overrides) {
+  return buildClass(id, { concerns: ['stress'], ...overrides });
+}
+
 export function buildSession(classId, overrides) {
   return {
     classId,
@@ -29,6 +36,19 @@ export function buildSession(classId, overrides) {
 
 export function buildCheckIn(at, overrides) {
   return { at, updatedAt: at, mood: 3, stress: 3, source: 'home', ...overrides };
+}
+
+/** Returns one HealthDay for each entry of metricsList, on consecutive dates up to lastDate. */
+export function buildHealthDaysUntil(lastDate, metricsList) {
+  return metricsList.map((metrics, index) => ({
+    date: addDaysToDate(lastDate, index + 1 - metricsList.length),
+    sleepMin: null,
+    sleepEfficiency: null,
+    hrvMs: null,
+    restingHr: null,
+    steps: null,
+    ...metrics,
+  }));
 }
 
 export function buildRankingInput({ profile, ...overrides }) {

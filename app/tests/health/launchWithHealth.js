@@ -1,7 +1,7 @@
 import { createFakeHealth } from '@leeway/dev/fakeHealth';
-import { addDaysToDate } from '@leeway/domain';
 
 import { launchSignedInApp } from '../support/app';
+import { buildHealthDaysUntil } from '@leeway/domain/tests/builders';
 
 /** A Tuesday. */
 export const TODAY = '2026-05-12';
@@ -36,16 +36,5 @@ export async function launchWithHealth({
 
 /** Returns consecutive HealthDay records that end on TODAY. A null entry leaves a gap. */
 export function buildHealthHistory(metricsList) {
-  const noMetrics = {
-    sleepMin: null,
-    sleepEfficiency: null,
-    hrvMs: null,
-    restingHr: null,
-    steps: null,
-  };
-  return metricsList.flatMap((metrics, index) =>
-    metrics
-      ? [{ date: addDaysToDate(TODAY, index + 1 - metricsList.length), ...noMetrics, ...metrics }]
-      : [],
-  );
+  return buildHealthDaysUntil(TODAY, metricsList).filter((day, index) => metricsList[index]);
 }

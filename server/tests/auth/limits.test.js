@@ -5,10 +5,10 @@ import { countParallelStatuses } from '../support/parallelRequests.js';
 import {
   createUniqueEmail,
   createUniqueIpAddress,
+  createWrongCode,
   startTestServer,
 } from '../support/testServer.js';
-
-const HOUR_MS = 3_600_000;
+import { millisecondsInHour } from 'date-fns/constants';
 
 const server = await startTestServer();
 const secondServer = await startTestServer({ databaseUrl: server.databaseUrl });
@@ -24,7 +24,9 @@ function selectInstance(index) {
 
 /** rate-limiter-flexible reads the system clock, so the stored windows move instead. */
 async function advanceRateLimitHours(hourCount) {
-  await server.database.query('UPDATE rate_limits SET expire = expire - $1', [hourCount * HOUR_MS]);
+  await server.database.query('UPDATE rate_limits SET expire = expire - $1', [
+    hourCount * millisecondsInHour,
+  ]);
 }
 
 async function requestFiveCodes() {
@@ -64,12 +66,12 @@ describe('code requests', () => {
     assert.equal((await postCodeRequest(email, createUniqueIpAddress())).status, 204);
   });
 
-  test('ignore X-Forwarded-For when no proxy is trusted', async (t) => {
+  test('ignore X-Forwarded-For when no proxy is trusted', async (context) => {
     const directServer = await startTestServer({
       databaseUrl: server.databaseUrl,
       trustedProxyCount: 0,
     });
-    t.after(directServer.stop);
+    context.after(directServer.stop);
     const email = createUniqueEmail();
 
     const counts = await countParallelStatuses(6, () =>
@@ -158,6 +160,17 @@ describe('two instances on one database', () => {
     );
 
     assert.deepEqual(counts, { 200: 1, 400: 19 });
+  });
+
+  test('refuse the correct code after five wrong ones spread over both', async () => {
+    const email = createUniqueEmail();
+    const code = await requestSignInCode(email);
+
+    await countParallelStatuses(5, (index) =>
+      selectInstance(index).postVerification({ email, code: createWrongCode(code) }),
+    );
+
+    assert.equal((await postVerification({ email, code })).status, 400);
   });
 
   test('send five codes for 20 parallel requests with one address and IP', async () => {

@@ -2,9 +2,7 @@ import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
 import { purgeExpiredRows } from '../../src/auth/purgeExpiredRows.js';
 import { createUniqueEmail, startTestServer } from '../support/testServer.js';
-
-const MINUTE_MS = 60_000;
-const DAY_MIN = 24 * 60;
+import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 
 const server = await startTestServer();
 after(server.stop);
@@ -16,7 +14,7 @@ beforeEach(async () => {
 });
 
 async function countRowsAfterPurge(tableName, elapsedMin) {
-  await purgeExpiredRows(server.database, new Date(Date.now() + elapsedMin * MINUTE_MS));
+  await purgeExpiredRows(server.database, new Date(Date.now() + elapsedMin * millisecondsInMinute));
   const { rowCount } = await server.database.query(`SELECT FROM ${tableName}`);
   return rowCount;
 }
@@ -25,9 +23,9 @@ for (const { tableName, elapsedMin, expectedRowCount } of [
   { tableName: 'one_time_codes', elapsedMin: 5, expectedRowCount: 1 },
   { tableName: 'one_time_codes', elapsedMin: 11, expectedRowCount: 0 },
   { tableName: 'rate_limits', elapsedMin: 55, expectedRowCount: 5 },
-  { tableName: 'rate_limits', elapsedMin: DAY_MIN, expectedRowCount: 0 },
-  { tableName: 'auth_tokens', elapsedMin: 89 * DAY_MIN, expectedRowCount: 1 },
-  { tableName: 'auth_tokens', elapsedMin: 91 * DAY_MIN, expectedRowCount: 0 },
+  { tableName: 'rate_limits', elapsedMin: minutesInDay, expectedRowCount: 0 },
+  { tableName: 'auth_tokens', elapsedMin: 89 * minutesInDay, expectedRowCount: 1 },
+  { tableName: 'auth_tokens', elapsedMin: 91 * minutesInDay, expectedRowCount: 0 },
 ]) {
   test(`a purge after ${elapsedMin} minutes leaves ${expectedRowCount} in ${tableName}`, async () => {
     assert.equal(await countRowsAfterPurge(tableName, elapsedMin), expectedRowCount);

@@ -35,9 +35,9 @@ test('publishCatalog returns the added, changed and unchanged ids', async () => 
     buildClass({ id: 'new' }),
   ];
 
-  const summary = await publishCatalog(database, { classes });
+  const changes = await publishCatalog(database, { classes });
 
-  assert.deepEqual(summary.classes, {
+  assert.deepEqual(changes.classes, {
     added: ['new'],
     changed: ['class-2'],
     unchanged: ['class-1'],
@@ -94,10 +94,10 @@ test('a title with quotes, backslashes and emoji is stored unchanged', async () 
 test('two parallel publishes of one new class add it once', async () => {
   const input = { classes: [buildClass({ id: 'new' })] };
 
-  const summaries = await Promise.all([1, 2].map(() => publishCatalog(database, input)));
+  const results = await Promise.all([1, 2].map(() => publishCatalog(database, input)));
 
   assert.deepEqual(
-    summaries.flatMap(({ classes }) => classes.added),
+    results.flatMap(({ classes }) => classes.added),
     ['new'],
   );
 });
@@ -149,12 +149,12 @@ test('a class in a published series cannot be withdrawn', async () => {
 });
 
 test('a class can be withdrawn together with its series', async () => {
-  const summary = await publishCatalog(database, {
+  const changes = await publishCatalog(database, {
     classes: [buildClass({ isWithdrawn: true })],
     series: [buildSeries({ isWithdrawn: true })],
   });
 
-  assert.deepEqual(summary.classes.changed, ['class-1']);
+  assert.deepEqual(changes.classes.changed, ['class-1']);
 });
 
 test('an invalid title on a withdrawn series causes no problem for its withdrawn class', async () => {

@@ -30,9 +30,9 @@ const environment = {
   PORT: '0',
 };
 
-async function startProductionServer(t) {
+async function startProductionServer(context) {
   const script = startScript(MAIN_SCRIPT, environment);
-  t.after(() => script.child.kill('SIGKILL'));
+  context.after(() => script.child.kill('SIGKILL'));
   const [, port] = await waitUntil(() => /"port":(\d+)/.exec(script.getOutput()), 'it listens');
   return { ...script, ...createTestClient(`http://127.0.0.1:${port}`, inbox) };
 }
@@ -61,9 +61,9 @@ describe('readSettings', () => {
 });
 
 describe('npm run migrate', () => {
-  test('applies each migration once when two instances run it in parallel', async (t) => {
+  test('applies each migration once when two instances run it in parallel', async (context) => {
     const emptyDatabase = await createTemporaryDatabase();
-    t.after(emptyDatabase.drop);
+    context.after(emptyDatabase.drop);
 
     const [first, second] = await Promise.all(
       [1, 2].map(() => runScript(MIGRATE_SCRIPT, { DATABASE_URL: emptyDatabase.url })),
@@ -79,9 +79,9 @@ describe('npm run migrate', () => {
 });
 
 describe('npm start', () => {
-  test('says to migrate an empty database', async (t) => {
+  test('says to migrate an empty database', async (context) => {
     const emptyDatabase = await createTemporaryDatabase();
-    t.after(emptyDatabase.drop);
+    context.after(emptyDatabase.drop);
 
     const result = await runScript(MAIN_SCRIPT, {
       ...environment,
@@ -99,26 +99,31 @@ describe('npm start', () => {
     assert.match(result.output, /^MEDIA_DIRECTORY must be an existing directory: .*missing\n$/);
   });
 
-  test('purges expired rows at startup', async (t) => {
+  test('purges expired rows at startup', async (context) => {
     await database.query("INSERT INTO rate_limits VALUES ('expired', 1, 0)");
 
-    await startProductionServer(t);
+    await startProductionServer(context);
 
     const isPurged = async () =>
       (await database.query("SELECT FROM rate_limits WHERE key = 'expired'")).rowCount === 0;
     await assert.doesNotReject(waitUntil(isPurged, 'the expired row is purged'));
   });
 
-  test('serves neither the dev inbox nor the fake store', async (t) => {
-    const { api } = await (await startProductionServer(t)).signIn();
-    const purchase = { store: 'fake', receipt: 'leeway.plus.annual:1' };
+  test('does not serve the dev inbox', async (context) => {
+    const { api } = await (await startProductionServer(context)).signIn();
 
     assert.equal((await api.get('/dev/sign-in-code')).status, 404);
+  });
+
+  test('refuses a receipt from the fake store', async (context) => {
+    const { api } = await (await startProductionServer(context)).signIn();
+    const purchase = { store: 'fake', receipt: 'leeway.plus.annual:1' };
+
     assert.equal((await api.post('/entitlement/verify').send(purchase)).status, 400);
   });
 
-  test('finishes a running request on SIGTERM and then exits with 0', async (t) => {
-    const server = await startProductionServer(t);
+  test('finishes a running request on SIGTERM and then exits with 0', async (context) => {
+    const server = await startProductionServer(context);
     const { api, authSubject } = await server.signIn();
 
     const { statusPromise } = await runInTransaction(database, async (client) => {

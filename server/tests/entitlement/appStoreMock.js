@@ -6,11 +6,10 @@ import { jwtVerify } from 'jose';
 
 import { createAppleVerifier } from '../../src/entitlement/apple/appleVerifier.js';
 import { createAppleSigner } from './appleSigner.js';
-import { startStoreApiMock } from './storeApiMock.js';
+import { startStoreApiMock, SUBSCRIPTION_PERIOD_MS } from './storeApiMock.js';
 
 const ISSUER_ID = '57246542-96fe-1a63-e053-0824d011072a';
 const KEY_ID = '2X9R4HXF34';
-const PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
 
 /** Starts a mock of the App Store Server API, and returns it with a verifier that calls it. */
 export async function startAppStoreMock(clock) {
@@ -70,7 +69,7 @@ export async function startAppStoreMock(clock) {
         bundleId: 'app.leeway.mobile',
         productId: 'leeway.plus.monthly',
         environment: 'Production',
-        expiresDate: clock.now().getTime() + PERIOD_MS,
+        expiresDate: clock.now().getTime() + SUBSCRIPTION_PERIOD_MS,
         ...transactionOverrides,
       };
       const receipt = await signPayload(transaction);

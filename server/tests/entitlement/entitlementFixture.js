@@ -4,8 +4,7 @@ import { createTestClock } from '../support/testClock.js';
 import { startTestServer } from '../support/testServer.js';
 import { startAppStoreMock } from './appStoreMock.js';
 import { startGooglePlayMock } from './googlePlayMock.js';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { millisecondsInDay } from 'date-fns/constants';
 
 /** Starts a server whose verifiers call loopback mocks, and stops them all after the test file. */
 export async function startEntitlementFixture() {
@@ -25,7 +24,8 @@ export async function startEntitlementFixture() {
     await server.stop();
   });
 
-  const getDateAfterDays = (dayCount) => new Date(clock.now().getTime() + dayCount * DAY_MS);
+  const getDateAfterDays = (dayCount) =>
+    new Date(clock.now().getTime() + dayCount * millisecondsInDay);
   return { server, clock, appStore, googlePlay, getDateAfterDays };
 }
 

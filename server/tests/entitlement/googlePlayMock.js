@@ -5,12 +5,11 @@ import express, { Router } from 'express';
 import { jwtVerify } from 'jose';
 
 import { createGoogleVerifier } from '../../src/entitlement/google/googleVerifier.js';
-import { startStoreApiMock } from './storeApiMock.js';
+import { startStoreApiMock, SUBSCRIPTION_PERIOD_MS } from './storeApiMock.js';
 
 const CLIENT_EMAIL = 'billing@example.com';
 const PURCHASES_PATH = '/androidpublisher/v3/applications/app.leeway.mobile/purchases';
 const ACCESS_TOKEN_LIFETIME_SEC = 3600;
-const PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
 
 /** Starts a mock of the Play Developer API, and returns it with a verifier that calls it. */
 export async function startGooglePlayMock(clock) {
@@ -73,7 +72,7 @@ export async function startGooglePlayMock(clock) {
     createSubscription({
       state = 'ACTIVE',
       productId = 'leeway.plus.monthly',
-      expiryTime = new Date(clock.now().getTime() + PERIOD_MS),
+      expiryTime = new Date(clock.now().getTime() + SUBSCRIPTION_PERIOD_MS),
       linkedPurchaseToken,
     } = {}) {
       const receipt = `token.${randomUUID()}`;

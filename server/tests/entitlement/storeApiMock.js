@@ -1,6 +1,9 @@
 import { once } from 'node:events';
 
 import express from 'express';
+import { millisecondsInDay } from 'date-fns/constants';
+
+export const SUBSCRIPTION_PERIOD_MS = 30 * millisecondsInDay;
 
 /** Serves router on a loopback port. While `failureStatus` is set, every request gets that status. */
 export async function startStoreApiMock(router) {

@@ -105,9 +105,9 @@ test('a catalog read that failed is not served from the cache', async () => {
   assert.equal((await api.get('/catalog')).body.classes.length, 10);
 });
 
-test('a query that exceeds query_timeout counts as an unavailable database', async (t) => {
+test('a query that exceeds query_timeout counts as an unavailable database', async (context) => {
   const pool = createDatabase(url, server.logger, { query_timeout: 10 });
-  t.after(() => pool.end());
+  context.after(() => pool.end());
 
   await assert.rejects(pool.query('SELECT pg_sleep(30)'), isDatabaseUnavailable);
 });

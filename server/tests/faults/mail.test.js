@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { startMailInbox } from '../../../dev/server/mailInbox.js';
-import { createLogger } from '../../src/logger.js';
 import { createMailer } from '../../src/mail/createMailer.js';
 import { countParallelStatuses } from '../support/parallelRequests.js';
 import { startTcpProxy } from '../support/tcpProxy.js';
 import { createTestClient, createUniqueEmail, startTestServer } from '../support/testServer.js';
+import { createTestLogger } from '../support/testLogger.js';
 
 const REPLY_CODES_BY_RECIPIENT = { 'unknown@example.com': 550, 'deferred@example.com': 451 };
 
@@ -16,8 +16,7 @@ function checkRecipient({ address }, session, callback) {
 
 const inbox = await startMailInbox({ onRcptTo: checkRecipient });
 const proxy = await startTcpProxy(inbox.url);
-const logLines = [];
-const logger = createLogger({ destination: { write: (line) => logLines.push(line) } });
+const { logger, logLines } = createTestLogger();
 const mailer = createMailer({ smtpUrl: proxy.url, from: 'hello@example.com', logger });
 const server = await startTestServer({ logger, mailer });
 const client = createTestClient(server.url, inbox);

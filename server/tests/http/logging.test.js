@@ -13,9 +13,9 @@ function getLogText() {
 }
 
 /** Makes sign-in fail with a PostgreSQL error whose detail quotes the address. */
-async function triggerUnexpectedError(t) {
+async function triggerUnexpectedError(context) {
   await database.query('ALTER TABLE accounts ADD CONSTRAINT reject_all CHECK (false) NOT VALID');
-  t.after(() => database.query('ALTER TABLE accounts DROP CONSTRAINT reject_all'));
+  context.after(() => database.query('ALTER TABLE accounts DROP CONSTRAINT reject_all'));
   const email = 'ben@example.com';
   return server.postVerification({ email, code: await server.requestSignInCode(email) });
 }
@@ -50,15 +50,15 @@ test("a member's requests log no address, code, token or class id", async () => 
   );
 });
 
-test('an unexpected error is logged without the row that caused it', async (t) => {
-  await triggerUnexpectedError(t);
+test('an unexpected error is logged without the row that caused it', async (context) => {
+  await triggerUnexpectedError(context);
 
   assert.match(getLogText(), /violates check constraint/);
   assert.doesNotMatch(getLogText(), /ben@example\.com/);
 });
 
-test('an unexpected error returns 500 without its details', async (t) => {
-  const response = await triggerUnexpectedError(t);
+test('an unexpected error returns 500 without its details', async (context) => {
+  const response = await triggerUnexpectedError(context);
 
   assert.equal(response.status, 500);
   assert.deepEqual(response.body, {

@@ -90,10 +90,10 @@ describe('public files', () => {
   }
 
   for (const prefix of ['..%2F', '%2E%2E%2F', '..%5C', 'a%2F..%2F..%2F', '..%252F']) {
-    test(`the prefix ${prefix} does not reach a file outside the directory`, async (t) => {
+    test(`the prefix ${prefix} does not reach a file outside the directory`, async (context) => {
       const outsidePath = `${mediaDirectory}-outside.webp`;
       await writeFile(outsidePath, FILE_CONTENT);
-      t.after(() => rm(outsidePath));
+      context.after(() => rm(outsidePath));
 
       const response = await api.get(`/media/${prefix}${path.basename(outsidePath)}`);
 

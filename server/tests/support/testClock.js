@@ -1,9 +1,11 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 /** Returns a clock that starts at startTime and moves only when a test advances it. */
 export function createTestClock(startTime = new Date()) {
   let nowMs = startTime.getTime();
 
   function advanceMinutes(minuteCount) {
-    nowMs += minuteCount * 60_000;
+    nowMs += minuteCount * millisecondsInMinute;
   }
 
   return {

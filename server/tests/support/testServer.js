@@ -4,8 +4,8 @@ import path from 'node:path';
 import supertest from 'supertest';
 import { createTemporaryDatabase } from '../../../dev/server/databases.js';
 import { DEV_SIGNING_SECRET, startDevServer } from '../../../dev/server/startDevServer.js';
-import { createLogger } from '../../src/logger.js';
 import { createTestClock } from './testClock.js';
+import { createTestLogger } from './testLogger.js';
 
 let emailCount = 0;
 let ipAddressCount = 0;
@@ -67,12 +67,12 @@ export function createTestClient(url, inbox) {
 export async function startTestServer(overrides = {}) {
   const temporaryDatabase = overrides.databaseUrl ? null : await createTemporaryDatabase();
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'leeway-media-'));
-  const logLines = [];
+  const { logger, logLines } = createTestLogger();
   const options = {
     databaseUrl: temporaryDatabase?.url,
     mediaDirectory,
     clock: createTestClock(),
-    logger: createLogger({ destination: { write: (line) => logLines.push(line) } }),
+    logger,
     signingSecret: DEV_SIGNING_SECRET,
     trustedProxyCount: 1,
     ...overrides,
