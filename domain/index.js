@@ -1,5 +1,6 @@
 export * from './access/access.js';
 export * from './access/products.js';
+export * from './account/oneTimeCode.js';
 export * from './catalog/limits.js';
 export * from './catalog/taxonomy.js';
 export * from './checkIns/checkIns.js';

@@ -5,6 +5,7 @@ import { COACHES } from '../library/coaches.js';
 import { SERIES } from '../library/series/index.js';
 import { buildCaptionTrack } from './buildCaptionTrack.js';
 import { planClasses } from './planClasses.js';
+import { MEDIA_URL_PREFIX } from '@leeway/server/src/media/fileNames.js';
 
 const RENDERED_MEDIA_URL = new URL('../media/', import.meta.url);
 const NON_BREAKING_HYPHEN = '\u2011';
@@ -56,7 +57,7 @@ export async function buildStarterCatalog({ storeMedia = buildMediaFileName } = 
   const coaches = [];
   for (const coach of COACHES) {
     const photoFileName = await storeRenderedFile(`portraits/${coach.id}.webp`);
-    coaches.push({ ...coach, photoUrl: `/media/${photoFileName}` });
+    coaches.push({ ...coach, photoUrl: MEDIA_URL_PREFIX + photoFileName });
   }
   const classes = [];
   for (const classPlan of classPlans) {

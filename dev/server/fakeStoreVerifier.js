@@ -3,11 +3,11 @@ import { InvalidReceiptError } from '@leeway/server/src/entitlement/storeErrors.
 import { verifyPurchase } from '@leeway/server/src/entitlement/subscriptions.js';
 
 import { FAKE_STORE, formatFakeReceipt, parseFakeReceipt } from '../fakeReceipt.js';
+import { millisecondsInDay } from 'date-fns/constants';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const PERIOD_MS_BY_PRODUCT_ID = new Map([
-  [PRODUCT_IDS.monthly, 30 * DAY_MS],
-  [PRODUCT_IDS.annual, 365 * DAY_MS],
+  [PRODUCT_IDS.monthly, 30 * millisecondsInDay],
+  [PRODUCT_IDS.annual, 365 * millisecondsInDay],
 ]);
 
 /** Returns the StoreVerifier for dev/fakeBilling.js. Its subscriptions renew at every recheck. */

@@ -1,8 +1,9 @@
 import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
+import { ONE_TIME_CODE_LENGTH } from '@leeway/domain';
 
-const CODE_PATTERN = /\b\d{6}\b/;
+const CODE_PATTERN = new RegExp(`\\b\\d{${ONE_TIME_CODE_LENGTH}}\\b`);
 
 /** Starts an SMTP server on loopback that keeps every message in memory and delivers none. */
 export async function startMailInbox({ port = 0, onMessage, ...smtpOptions } = {}) {

@@ -1,4 +1,3 @@
-import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { publishStarterLibrary } from '@leeway/content';
 import { runCommand } from '@leeway/server/src/commands/runCommand.js';
@@ -9,12 +8,10 @@ import { getLanHost, readFreePort } from './network.js';
 import { startDevServer } from './startDevServer.js';
 import { printMessage, printQrCode, printTestLogins } from './terminalOutput.js';
 import { seedTestLogins } from './testLogins.js';
+import { APP_DIRECTORY, DEV_DIRECTORY, MEDIA_DIRECTORY } from './paths.js';
 
 const DEFAULT_API_PORT = 4000;
 const DEFAULT_METRO_PORT = 8081;
-const APP_DIRECTORY = new URL('../../app', import.meta.url);
-const DEV_DIRECTORY = new URL('..', import.meta.url);
-const MEDIA_DIRECTORY = fileURLToPath(new URL('../../.output/media', import.meta.url));
 
 /** Serves dev/index.js, which passes in the stand-ins for billing, push and health. */
 function serveDevEntry({ apiPort, metroPort }) {

@@ -1,9 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createRequire } from 'node:module';
 import { CommandError } from '@leeway/server/src/commands/runCommand.js';
+import { EXPO_CLI_PATH } from './paths.js';
 
-const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 
 // Without these, Expo calls its API and downloads the desktop build of React Native DevTools.

@@ -9,6 +9,7 @@ import cors from 'cors';
 import express from 'express';
 import { createFakeStoreVerifier } from './fakeStoreVerifier.js';
 import { startMailInbox } from './mailInbox.js';
+import { FAKE_STORE } from '../fakeReceipt.js';
 
 export const DEV_SIGNING_SECRET = 'signing-secret-for-development-only';
 
@@ -68,7 +69,7 @@ export async function startDevServer({
       logger,
       clock: systemClock,
       signingSecret: DEV_SIGNING_SECRET,
-      storeVerifiers: { fake: createFakeStoreVerifier(), ...storeVerifiers },
+      storeVerifiers: { [FAKE_STORE]: createFakeStoreVerifier(), ...storeVerifiers },
       ...dependencies,
     });
     httpServer = await startHttpServer(createDevApp(productionApp, inbox), { host, port });

@@ -1,4 +1,4 @@
-export { computeMean } from './aggregation.js';
+export { computeMean, computeMedian, computeSum } from './aggregation.js';
 export * from './calendarMonth.js';
 export * from './checkInHistory.js';
 export { listDatesBetween } from './dateRange.js';

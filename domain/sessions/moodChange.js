@@ -1,3 +1,5 @@
+import { computeMean } from '../history/aggregation.js';
+
 const MIN_ANSWER_COUNT = 3;
 
 /**
@@ -20,7 +22,7 @@ export function getMoodChangeByTechnique({ sessions, classes }) {
   return Object.entries(changesByTechnique)
     .map(([technique, changes]) => ({
       technique,
-      averageChange: changes.reduce((sum, change) => sum + change) / changes.length,
+      averageChange: computeMean(changes),
       answerCount: changes.length,
     }))
     .filter(({ answerCount }) => answerCount >= MIN_ANSWER_COUNT)

@@ -1,14 +1,9 @@
 import { execFile } from 'node:child_process';
-import { createRequire } from 'node:module';
-import path from 'node:path';
 import { promisify } from 'node:util';
 import { startHttpServer } from '@leeway/server/src/http/startHttpServer.js';
 import compression from 'compression';
 import express from 'express';
-
-const require = createRequire(import.meta.url);
-const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
-const DEV_DIRECTORY = path.dirname(require.resolve('@leeway/dev/package.json'));
+import { DEV_DIRECTORY, EXPO_CLI_PATH } from '@leeway/dev/server/paths.js';
 
 /** Writes the minified browser build of the dev entry to outputDirectory. */
 export async function exportPreview(outputDirectory) {

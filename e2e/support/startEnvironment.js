@@ -39,7 +39,7 @@ export async function startEnvironment() {
     await exportPreview(previewDirectory);
     const preview = await servePreview(previewDirectory);
     cleanups.push(preview.stop);
-    const previewUrl = `${preview.url}/?apiPort=${new URL(server.url).port}&controlPanel=off`;
+    const previewUrl = `${preview.url}/?apiPort=${new URL(server.url).port}`;
 
     const browser = await launchChromium();
     cleanups.push(() => browser.close());

@@ -5,14 +5,14 @@ import {
   insertAuthToken,
   updateAuthTokenLastUse,
 } from './queries.js';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
-const MILLISECONDS_PER_HOUR = 3_600_000;
 const TOKEN_BYTE_COUNT = 32;
 
-export const AUTH_TOKEN_IDLE_TIMEOUT_MS = 90 * 24 * MILLISECONDS_PER_HOUR;
+export const AUTH_TOKEN_IDLE_TIMEOUT_MS = 90 * millisecondsInDay;
 
 // Recording every use would turn each read request into a write.
-const LAST_USE_RESOLUTION_MS = MILLISECONDS_PER_HOUR;
+const LAST_USE_RESOLUTION_MS = millisecondsInHour;
 
 function hashAuthToken(authToken) {
   return hash('sha256', authToken, 'buffer');

@@ -1,8 +1,7 @@
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { ApiError } from '../http/errors.js';
 import { computeKeyedHash } from './keyedHash.js';
-
-const SECONDS_PER_HOUR = 3_600;
+import { secondsInHour } from 'date-fns/constants';
 
 /** Returns a limit of maxCount uses per subject and window. Its rows hold only keyed hashes. */
 export function createRateLimit({ database, signingSecret }, { name, maxCount, windowHours }) {
@@ -13,7 +12,7 @@ export function createRateLimit({ database, signingSecret }, { name, maxCount, w
     clearExpiredByTimeout: false,
     keyPrefix: name,
     points: maxCount,
-    duration: windowHours * SECONDS_PER_HOUR,
+    duration: windowHours * secondsInHour,
   });
 
   /** Counts one use by subject, and throws rate_limited when that exceeds maxCount. */

@@ -6,9 +6,9 @@ import { buildCodeMessage } from './codeMessages.js';
 import { createRateLimit } from './createRateLimit.js';
 import { computeKeyedHash, hashEmail } from './keyedHash.js';
 import { deleteCode, recordCodeAttempt, replaceCode } from './queries.js';
+import { ONE_TIME_CODE_LENGTH, ONE_TIME_CODE_LIFETIME_MIN } from '@leeway/domain';
+import { addMinutes } from 'date-fns/addMinutes';
 
-const CODE_LENGTH = 6;
-const CODE_LIFETIME_MIN = 10;
 const MAX_ATTEMPT_COUNT = 5;
 
 const CODES_PER_EMAIL_AND_IP = { name: 'codesPerEmailAndIp', maxCount: 5, windowHours: 1 };
@@ -16,7 +16,7 @@ const CODES_PER_IP = { name: 'codesPerIp', maxCount: 100, windowHours: 1 };
 const FAILURES_PER_EMAIL = { name: 'failuresPerEmail', maxCount: 30, windowHours: 24 };
 
 function generateCode() {
-  return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  return String(randomInt(10 ** ONE_TIME_CODE_LENGTH)).padStart(ONE_TIME_CODE_LENGTH, '0');
 }
 
 /** Emails and checks codes. purpose is 'signIn' or 'deleteAccount'; a code works only for its own. */
@@ -40,7 +40,7 @@ export function createOneTimeCodes({ database, mailer, clock, signingSecret }) {
 
     const code = generateCode();
     try {
-      const message = buildCodeMessage({ purpose, code, lifetimeMin: CODE_LIFETIME_MIN });
+      const message = buildCodeMessage({ purpose, code, lifetimeMin: ONE_TIME_CODE_LIFETIME_MIN });
       await mailer.sendMail({ to: email, ...message });
     } catch (error) {
       // Retries during an SMTP outage must not lock the member out once it is over.
@@ -52,7 +52,7 @@ export function createOneTimeCodes({ database, mailer, clock, signingSecret }) {
     }
 
     // Stored after sending, so that a failed resend leaves the previous code valid.
-    const expiresAt = new Date(clock.now().getTime() + CODE_LIFETIME_MIN * 60_000);
+    const expiresAt = addMinutes(clock.now(), ONE_TIME_CODE_LIFETIME_MIN);
     await replaceCode(database, buildCodeRecord({ email, purpose, code }), expiresAt);
   }
 

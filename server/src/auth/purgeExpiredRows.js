@@ -1,6 +1,7 @@
 import { AUTH_TOKEN_IDLE_TIMEOUT_MS } from './authTokens.js';
+import { millisecondsInHour } from 'date-fns/constants';
 
-const PURGE_INTERVAL_MS = 3_600_000;
+const PURGE_INTERVAL_MS = millisecondsInHour;
 
 export async function purgeExpiredRows(database, now) {
   await database.query('DELETE FROM one_time_codes WHERE expires_at <= $1', [now]);

@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { ONE_TIME_CODE_LENGTH } from '@leeway/domain';
 
 const MAX_EMAIL_LENGTH = 254;
+const CODE_PATTERN = new RegExp(`^\\d{${ONE_TIME_CODE_LENGTH}}$`);
 
 const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
 
@@ -8,8 +10,5 @@ export const codeRequestSchema = z.object({ email: emailSchema });
 
 export const codeVerificationSchema = z.object({
   email: emailSchema,
-  code: z
-    .string()
-    .trim()
-    .regex(/^\d{6}$/, 'must be 6 digits'),
+  code: z.string().trim().regex(CODE_PATTERN, `must be ${ONE_TIME_CODE_LENGTH} digits`),
 });

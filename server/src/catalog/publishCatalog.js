@@ -36,21 +36,21 @@ function getChangeType(record, storedRecord) {
 }
 
 function compareCatalogs(catalog, storedCatalog) {
-  const summary = {};
+  const changes = {};
   const recordsToWrite = {};
   for (const kind of RECORD_KINDS) {
     const storedById = indexById(storedCatalog[kind]);
-    summary[kind] = { added: [], changed: [], unchanged: [] };
+    changes[kind] = { added: [], changed: [], unchanged: [] };
     recordsToWrite[kind] = [];
     for (const record of catalog[kind]) {
       const changeType = getChangeType(record, storedById.get(record.id));
-      summary[kind][changeType].push(record.id);
+      changes[kind][changeType].push(record.id);
       if (changeType !== 'unchanged') {
         recordsToWrite[kind].push(record);
       }
     }
   }
-  return { summary, recordsToWrite };
+  return { changes, recordsToWrite };
 }
 
 /**
@@ -75,11 +75,11 @@ export function publishCatalog(
       ...records,
       classes: fillPublishedAt(records.classes, storedCatalog.classes, publishTime),
     };
-    const { summary, recordsToWrite } = compareCatalogs(catalog, storedCatalog);
+    const { changes, recordsToWrite } = compareCatalogs(catalog, storedCatalog);
     const hasChanges = RECORD_KINDS.some((kind) => recordsToWrite[kind].length > 0);
     if (hasChanges && !isDryRun) {
       await writeCatalogRecords(client, recordsToWrite, publishTime);
     }
-    return summary;
+    return changes;
   });
 }

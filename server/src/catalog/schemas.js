@@ -13,11 +13,10 @@ import {
   createTextSchema,
   instantSchema,
 } from '../fieldSchemas.js';
-import { getMediaKind } from '../media/fileNames.js';
+import { getMediaKind, MEDIA_URL_PREFIX } from '../media/fileNames.js';
 
 const MAX_LABEL_LENGTH = 120;
 const MAX_PARAGRAPH_LENGTH = 2_000;
-const MEDIA_URL_PREFIX = '/media/';
 
 const labelSchema = createTextSchema(MAX_LABEL_LENGTH).min(1, 'must not be empty');
 const paragraphSchema = createTextSchema(MAX_PARAGRAPH_LENGTH);

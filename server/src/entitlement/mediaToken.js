@@ -1,6 +1,7 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
+import { millisecondsInHour } from 'date-fns/constants';
 
-const MAX_LIFETIME_MS = 12 * 60 * 60 * 1000;
+const MAX_LIFETIME_MS = 12 * millisecondsInHour;
 const TOKEN_PATTERN = /^(?<expiresAtMs>\d{1,15})\.(?<signature>[\w-]{43})$/;
 
 function signExpiry(expiresAtMs, signingSecret) {

@@ -5,9 +5,10 @@ import {
   upsertSubscription,
 } from './queries.js';
 import { InvalidReceiptError, StoreUnavailableError } from './storeErrors.js';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
-const RECHECK_INTERVAL_MS = 24 * 60 * 60 * 1000;
-const RECHECK_RETRY_DELAY_MS = 5 * 60 * 1000;
+const RECHECK_INTERVAL_MS = millisecondsInDay;
+const RECHECK_RETRY_DELAY_MS = 5 * millisecondsInMinute;
 
 function getNextCheckAt({ isActive, expiresAt }, now) {
   const dailyCheckAt = new Date(now.getTime() + RECHECK_INTERVAL_MS);

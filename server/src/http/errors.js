@@ -1,5 +1,5 @@
 /** Every error that the API returns, by code. docs/api.md lists the same codes. */
-const ERROR_CATALOGUE = {
+const ERRORS_BY_CODE = {
   invalid_input: { status: 400, message: 'The request is invalid.' },
   invalid_code: { status: 400, message: 'The code is wrong, already used or expired.' },
   invalid_receipt: { status: 400, message: 'The store did not confirm this receipt.' },
@@ -16,13 +16,13 @@ const ERROR_CATALOGUE = {
   store_unavailable: { status: 503, message: 'The store is unavailable. Try again.' },
 };
 
-/** An error that is sent to the client. message replaces the catalogue's; cause is never sent. */
+/** An error that is sent to the client. message replaces the code's default; cause is never sent. */
 export class ApiError extends Error {
   constructor(code, { message, cause, retryAfterSec } = {}) {
-    super(message ?? ERROR_CATALOGUE[code].message, { cause });
+    super(message ?? ERRORS_BY_CODE[code].message, { cause });
     this.name = 'ApiError';
     this.code = code;
-    this.status = ERROR_CATALOGUE[code].status;
+    this.status = ERRORS_BY_CODE[code].status;
     this.retryAfterSec = retryAfterSec;
   }
 }

@@ -1,5 +1,7 @@
 import path from 'node:path';
 
+export const MEDIA_URL_PREFIX = '/media/';
+
 // No separator and no leading dot, so a name can only refer to a file directly in the directory.
 const FILE_NAME_PATTERN = /^[A-Za-z0-9][\w.-]{0,199}$/;
 

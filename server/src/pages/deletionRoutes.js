@@ -3,6 +3,7 @@ import { deleteAccount } from '../account/deleteAccount.js';
 import { codeRequestSchema, codeVerificationSchema } from '../auth/schemas.js';
 import { createErrorHandler } from '../http/errorHandler.js';
 import { renderPage } from './renderPage.js';
+import { ONE_TIME_CODE_LENGTH } from '@leeway/domain';
 
 const PURPOSE = 'deleteAccount';
 const MAX_FORM_SIZE = '2kb';
@@ -14,7 +15,7 @@ const EMAIL_ERROR_MESSAGES = {
   rate_limited: 'You’ve asked for several codes. Please try again in an hour.',
 };
 const CODE_ERROR_MESSAGES = {
-  invalid_input: 'Enter the 6 digits from the email.',
+  invalid_input: `Enter the ${ONE_TIME_CODE_LENGTH} digits from the email.`,
   body_too_large: 'That code is too long.',
   invalid_code: 'That code is wrong or has expired. Check it, or ask for a new one.',
   rate_limited: 'There have been too many wrong codes. Please try again tomorrow.',
@@ -22,7 +23,12 @@ const CODE_ERROR_MESSAGES = {
 
 function sendPage(response, templateName, view) {
   response.send(
-    renderPage(templateName, { pageId: 'delete-account', title: 'Delete your account', ...view }),
+    renderPage(templateName, {
+      pageId: 'delete-account',
+      title: 'Delete your account',
+      codeLength: ONE_TIME_CODE_LENGTH,
+      ...view,
+    }),
   );
 }
 

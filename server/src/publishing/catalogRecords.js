@@ -1,3 +1,5 @@
+import { MEDIA_URL_PREFIX } from '../media/fileNames.js';
+
 /** The column that supplies each record field whose name differs from it. */
 const COLUMNS_BY_FIELD = {
   captionsPath: 'captions',
@@ -21,7 +23,7 @@ export function getConversions({ photo, video, thumbnail, captions }) {
 }
 
 function buildCoach({ name, specialty, bio, photo }) {
-  return { name, specialty, bio, photoUrl: photo && `/media/${photo.fileName}` };
+  return { name, specialty, bio, photoUrl: photo && MEDIA_URL_PREFIX + photo.fileName };
 }
 
 function buildClass(values) {

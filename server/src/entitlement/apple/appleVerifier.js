@@ -5,10 +5,11 @@ import { z } from 'zod';
 import { InvalidReceiptError, StoreUnavailableError } from '../storeErrors.js';
 import { sendStoreRequest } from '../storeRequest.js';
 import { verifySignedData } from './signedData.js';
+import { millisecondsInMinute } from 'date-fns/constants';
 
 const STATUS_ACTIVE = 1;
 const STATUS_GRACE_PERIOD = 4;
-const API_TOKEN_LIFETIME_MS = 5 * 60 * 1000;
+const API_TOKEN_LIFETIME_MS = 5 * millisecondsInMinute;
 // A 404 for an account, an app or a transaction that Apple may find on a later request.
 const RETRYABLE_ERROR_CODES = [4040002, 4040004, 4040006];
 

@@ -2,9 +2,10 @@ import { SignJWT } from 'jose';
 import { z } from 'zod';
 
 import { sendStoreRequest } from '../storeRequest.js';
+import { millisecondsInMinute } from 'date-fns/constants';
 
 const SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
-const ASSERTION_LIFETIME_MS = 5 * 60 * 1000;
+const ASSERTION_LIFETIME_MS = 5 * millisecondsInMinute;
 const RENEWAL_MARGIN_SEC = 60;
 
 const tokenResponseSchema = z.object({ access_token: z.string(), expires_in: z.number() });

@@ -7,6 +7,7 @@ import { COLUMNS_BY_KIND, WITHDRAWAL_COLUMNS } from './columns.js';
 import { createIdParser } from './createIdParser.js';
 import { createReferenceIndex } from './createReferenceIndex.js';
 import { parseTable } from './parseTable.js';
+import { RECORD_KINDS } from '../../catalog/schemas.js';
 
 async function readTable(kind, findFile) {
   const fileName = `${kind}.csv`;
@@ -75,9 +76,7 @@ function createRowParser({ table, storedRecords, lookups, problems }) {
  * keptRecord is the published record of a row that fills in only id and withdrawn.
  */
 export async function readSpreadsheets({ findFile, media, storedCatalog, onProgress }) {
-  const tables = await Promise.all(
-    ['coaches', 'classes', 'series'].map((kind) => readTable(kind, findFile)),
-  );
+  const tables = await Promise.all(RECORD_KINDS.map((kind) => readTable(kind, findFile)));
   if (!tables.some(({ isPresent }) => isPresent)) {
     throw new CommandError(
       'The directory holds no coaches.csv, classes.csv or series.csv. Save each spreadsheet under one of those names, as "CSV UTF-8".',
