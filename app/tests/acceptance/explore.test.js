@@ -1,10 +1,9 @@
 import { buildClasses } from '@leeway/server/tests/support/builders';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import { ClassCard } from '../../src/components/ClassCard';
 import { launchSignedInApp, openTab, pressButton, pressControl } from '../support/app';
-import { setAirplaneMode } from '../support/device';
+import { setAirplaneMode, setStandardTextSize } from '../support/device';
 import { receiveClasses } from '../support/receiveClasses';
 import { TEST_CATALOG } from '../support/testCatalog';
 
@@ -31,8 +30,7 @@ function getMountedClassIds() {
     .sort();
 }
 
-// The preset's default fontScale is 2, at which the grid has one column.
-beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
+beforeAll(setStandardTextSize);
 
 test('Acceptance check 10, Empty search: "zzzz" shows "No classes match" and Clear filters', async () => {
   await openExplore();

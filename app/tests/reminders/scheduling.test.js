@@ -6,11 +6,10 @@ import { signOut } from '../../src/store/account/thunks';
 import { submitCheckIn } from '../../src/store/checkIns/thunks';
 import { requestHealthAccess } from '../../src/store/health/thunks';
 import { updateProfile } from '../../src/store/profile/thunks';
-import { createSession, saveSession } from '../../src/store/sessions/thunks';
 import { returnToApp, setAirplaneMode } from '../support/device';
 import { setRegionSettings } from '../support/mocks/expoLocalization';
 import { terminateApp } from '../support/process';
-import { launchSignedInStore, launchStore } from '../support/store';
+import { launchSignedInStore, launchStore, playClassThroughStore } from '../support/store';
 import { createGrantedPush, waitForNextReminder, waitForScheduledCount } from './pushSupport';
 
 /** Launches at 06:00 on 11 January 2027 in London, and waits for the default plan. */
@@ -90,7 +89,7 @@ describe('replanning', () => {
     });
     await waitForNextReminder(push, 'day', { classId: 'meeting' });
 
-    store.dispatch(saveSession({ ...store.dispatch(createSession('meeting')), watchedSec: 30 }));
+    playClassThroughStore(store, 'meeting');
 
     await waitForNextReminder(push, 'day', { classId: 'panic' });
   });

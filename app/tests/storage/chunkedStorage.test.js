@@ -3,11 +3,10 @@ import { Buffer } from 'node:buffer';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { readChunkedText, writeChunkedText } from '../../src/store/persistence/chunkedStorage';
-
-const ANDROID_MAX_ROW_BYTES = 2_000_000;
+import { ANDROID_MAX_ROW_BYTES, copyStoredRows } from '../support/storage';
 
 function getStoredRows() {
-  return Object.values(AsyncStorage.__INTERNAL_MOCK_STORAGE__);
+  return Object.values(copyStoredRows());
 }
 
 test("text of three-byte characters is stored in rows under Android's limit", async () => {

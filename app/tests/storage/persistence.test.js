@@ -7,26 +7,21 @@ import Toast from 'react-native-toast-message';
 
 import { catalogChangesReceived } from '../../src/store/catalog/slice';
 import { checkInsSlice } from '../../src/store/checkIns/slice';
-import { submitCheckIn } from '../../src/store/checkIns/thunks';
 import { openStore } from '../../src/store/openStore';
 import { sessionsSlice } from '../../src/store/sessions/slice';
 import { pressButton, renderApp } from '../support/app';
 import { terminateApp } from '../support/process';
 import {
+  checkInThroughStore,
   flushStorage,
   launchSignedInStore,
   launchStore,
   waitForEmptyQueue,
   waitForSync,
 } from '../support/store';
+import { ANDROID_MAX_ROW_BYTES, copyStoredRows } from '../support/storage';
 
-const CHECK_IN = { mood: 2, stress: 4, source: 'home' };
-const ANDROID_MAX_ROW_BYTES = 2_000_000;
 const ANDROID_MAX_DATABASE_BYTES = 50_000_000;
-
-function copyStoredRows() {
-  return { ...AsyncStorage.__INTERNAL_MOCK_STORAGE__ };
-}
 
 /** Makes the storage refuse what Android could not hold or read back. Returns the undo function. */
 function enforceAndroidLimits() {
@@ -104,7 +99,7 @@ describe('with a signed-in member on disk', () => {
     const manifestBefore = await AsyncStorage.getItem('leeway:catalog');
 
     const store = await launchStore(services);
-    store.dispatch(submitCheckIn(CHECK_IN));
+    checkInThroughStore(store);
     await waitForSync(store);
 
     expect(await AsyncStorage.getItem('leeway:catalog')).toBe(manifestBefore);
@@ -117,7 +112,7 @@ test('a write that fails on disk is reported and still reaches the server', asyn
   jest.spyOn(console, 'error').mockImplementationOnce(() => {});
   AsyncStorage.multiSet.mockRejectedValueOnce(new Error('database or disk is full'));
 
-  store.dispatch(submitCheckIn(CHECK_IN));
+  checkInThroughStore(store);
   await waitForEmptyQueue(store);
 
   expect(showToast.mock.lastCall[0].text1).toMatch(/couldn’t save to this phone/);

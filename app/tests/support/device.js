@@ -3,10 +3,13 @@ import { EventEmitter } from 'node:events';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { act } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Dimensions } from 'react-native';
 
 import { setRegionSettings } from './mocks/expoLocalization';
 import { setServerReachable } from './network';
+
+// Ranking, reminders and streaks depend on the time, so no test starts from the real one.
+const START_TIME = new Date('2026-03-16T12:00:00Z');
 
 const deviceEvents = new EventEmitter().setMaxListeners(0);
 let isConnected = true;
@@ -16,8 +19,9 @@ function addDeviceListener(eventName, listener) {
   return () => deviceEvents.off(eventName, listener);
 }
 
-/** Restores an online phone in London with empty storage. */
+/** Restores an online phone in London at START_TIME, with empty storage. */
 export async function resetDevice() {
+  jest.setSystemTime(START_TIME);
   isConnected = true;
   setServerReachable(true);
   setRegionSettings({});
@@ -49,4 +53,9 @@ export function returnToApp(instant) {
     jest.setSystemTime(new Date(instant));
   }
   setAppState('active');
+}
+
+/** Replaces the presets' fontScale of 2, which selects the large-text layouts. */
+export function setStandardTextSize() {
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 }

@@ -1,8 +1,7 @@
 import { setImmediate as waitForEventLoop } from 'node:timers/promises';
 
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import { closeConnection, reopenConnection } from './network';
+import { copyStoredRows, restoreStoredRows } from './storage';
 
 const MAX_PERSIST_DELAY_MS = 20;
 
@@ -16,12 +15,12 @@ export function registerProcess(stopFunction) {
 /** Kills the app: from this call on, nothing that it does reaches the storage or the server. */
 export async function terminateApp() {
   closeConnection();
-  const storedRows = { ...AsyncStorage.__INTERNAL_MOCK_STORAGE__ };
+  const storedRows = copyStoredRows();
   stopProcess?.();
   stopProcess = null;
   await waitForEventLoop();
   jest.advanceTimersByTime(MAX_PERSIST_DELAY_MS);
   await waitForEventLoop();
-  AsyncStorage.__INTERNAL_MOCK_STORAGE__ = storedRows;
+  restoreStoredRows(storedRows);
   await reopenConnection();
 }

@@ -25,7 +25,6 @@ globalThis.fetch = fetchFromApp;
 beforeEach(async () => {
   // Responses from the real server update the store at any time, outside act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  jest.setSystemTime(jest.getRealSystemTime());
   await resetDevice();
 });
 

@@ -6,6 +6,7 @@ import { selectQueuedWriteCount } from '../../src/store/syncQueue/selectors';
 import { createMember, requestSignInCode } from './members';
 import { registerProcess } from './process';
 import { createServices } from './services';
+import { submitCheckIn } from '../../src/store/checkIns/thunks';
 
 export function waitForState(store, isExpectedState) {
   return new Promise((resolve) => {
@@ -22,6 +23,10 @@ export function waitForState(store, isExpectedState) {
 
 export function waitForEmptyQueue(store) {
   return waitForState(store, (state) => selectQueuedWriteCount(state) === 0);
+}
+
+export function checkInThroughStore(store, overrides) {
+  store.dispatch(submitCheckIn({ mood: 2, stress: 4, source: 'home', ...overrides }));
 }
 
 /** Stores a Session as the Player would, and returns it. */

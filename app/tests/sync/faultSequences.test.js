@@ -83,7 +83,6 @@ async function checkSequence(steps, faultNames) {
 async function resetPhone() {
   await terminateApp();
   await resetDevice();
-  jest.setSystemTime(jest.getRealSystemTime());
 }
 
 test('after 200 random sequences of actions and faults, the server has exactly what the member did', async () => {

@@ -24,7 +24,7 @@ export function summarizeServerData({ profile, checkIns, sessions, favourites, s
 }
 
 // A sequence lasts less than 30 minutes, so each Home check-in overwrites the previous one.
-function submitHomeCheckIn(store, expected, { mood }) {
+function checkInOnHome(store, expected, { mood }) {
   store.dispatch(submitCheckIn({ mood, stress: 3, source: 'home' }));
   const otherCheckIns = expected.checkIns.filter((summary) => !summary.startsWith('home'));
   expected.checkIns = [...otherCheckIns, `home ${mood}`].sort();
@@ -38,7 +38,7 @@ function playClassAndAnswer(store, expected, { classId, watchedSec, mood }) {
   expected.checkIns = [...expected.checkIns, `postClass ${mood}`].sort();
 }
 
-function pressHeart(store, expected, { classId }) {
+function toggleClassFavourite(store, expected, { classId }) {
   store.dispatch(toggleFavourite(classId));
   expected.favourites = expected.favourites.includes(classId)
     ? expected.favourites.filter((id) => id !== classId)
@@ -60,9 +60,9 @@ function completeSeriesDay(store, expected) {
 
 export const memberActionArbitrary = fc.record({
   applyAction: fc.constantFrom(
-    submitHomeCheckIn,
+    checkInOnHome,
     playClassAndAnswer,
-    pressHeart,
+    toggleClassFavourite,
     changeConcern,
     completeSeriesDay,
   ),

@@ -1,10 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import Toast from 'react-native-toast-message';
 
 import { selectIsSignInExpired } from '../../src/store/account/selectors';
 import { signOut } from '../../src/store/account/thunks';
 import { selectCheckIns } from '../../src/store/checkIns/selectors';
-import { pullCheckIns, submitCheckIn } from '../../src/store/checkIns/thunks';
+import { pullCheckIns } from '../../src/store/checkIns/thunks';
 import { toggleFavourite } from '../../src/store/favourites/thunks';
 import { flushSyncQueue } from '../../src/store/syncQueue/thunks';
 import { callApi, createMember } from '../support/members';
@@ -18,6 +17,7 @@ import {
 } from '../support/network';
 import { terminateApp } from '../support/process';
 import {
+  checkInThroughStore,
   launchSignedInStore,
   launchStore,
   playClassThroughStore,
@@ -25,17 +25,16 @@ import {
   waitForEmptyQueue,
   waitForSync,
 } from '../support/store';
-
-const CHECK_IN = { mood: 2, stress: 4, source: 'home' };
+import { copyStoredRows } from '../support/storage';
 
 test('a write is on disk before its request is sent', async () => {
   const { store } = await launchSignedInStore();
   let storedText;
   interceptRequests(() => {
-    storedText = Object.values(AsyncStorage.__INTERNAL_MOCK_STORAGE__).join();
+    storedText = Object.values(copyStoredRows()).join();
   });
 
-  store.dispatch(submitCheckIn(CHECK_IN));
+  checkInThroughStore(store);
   await waitForEmptyQueue(store);
 
   expect(storedText).toContain('"operation":"postCheckIn"');
@@ -50,7 +49,7 @@ test('writes are sent one request at a time', async () => {
     return forwardRequest().finally(() => events.push('response'));
   });
 
-  store.dispatch(submitCheckIn(CHECK_IN));
+  checkInThroughStore(store);
   store.dispatch(toggleFavourite('meeting'));
   await waitForEmptyQueue(store);
 
@@ -65,10 +64,10 @@ test.each([
   ["a proxy's 401 page", () => new Response('<h1>Unauthorized</h1>', { status: 401 })],
   ["a captive portal's 200 page", () => new Response('<h1>Guest Wi-Fi</h1>')],
   ['a timeout', timeOutRequest],
-])('a write that meets %s arrives on a later attempt', async (_, respondWithFault) => {
+])('a write that gets %s arrives on a later attempt', async (_, respondWithFault) => {
   const { store, member } = await launchSignedInStore();
   interceptRequests(respondWithFault);
-  store.dispatch(submitCheckIn(CHECK_IN));
+  checkInThroughStore(store);
   await store.dispatch(flushSyncQueue());
 
   interceptRequests(null);
@@ -94,7 +93,7 @@ test('a write that keeps failing does not block another record', async () => {
   const { store, member } = await launchSignedInStore();
   interceptRequests(({ path }) => (path === '/check-ins' ? throwNetworkFailure() : undefined));
 
-  store.dispatch(submitCheckIn(CHECK_IN));
+  checkInThroughStore(store);
   store.dispatch(toggleFavourite('meeting'));
   await store.dispatch(flushSyncQueue());
   await store.dispatch(flushSyncQueue());
@@ -105,7 +104,7 @@ test('a write that keeps failing does not block another record', async () => {
 test('after 20 failed attempts the next one comes within 30 s', async () => {
   const { store, member } = await launchSignedInStore();
   setServerReachable(false);
-  store.dispatch(submitCheckIn(CHECK_IN));
+  checkInThroughStore(store);
   for (let attemptCount = 0; attemptCount < 20; attemptCount += 1) {
     await store.dispatch(flushSyncQueue());
   }
@@ -120,7 +119,7 @@ test('after 20 failed attempts the next one comes within 30 s', async () => {
 test('a check-in made while the server is down survives a relaunch and keeps its time', async () => {
   const { store, member, services } = await launchSignedInStore();
   setServerReachable(false);
-  store.dispatch(submitCheckIn(CHECK_IN));
+  checkInThroughStore(store);
   const [{ at }] = selectCheckIns(store.getState());
   await store.dispatch(flushSyncQueue());
   await terminateApp();
@@ -142,7 +141,7 @@ describe('when the authToken expires with three writes queued', () => {
     let services;
     ({ store, member, services } = await launchSignedInStore());
     await callApi('POST', '/auth/sign-out', { authToken: await services.tokenStore.getToken() });
-    store.dispatch(submitCheckIn(CHECK_IN));
+    checkInThroughStore(store);
     store.dispatch(toggleFavourite('meeting'));
     playClassThroughStore(store, 'meeting');
     await store.dispatch(flushSyncQueue());
@@ -183,7 +182,7 @@ describe('when the authToken expires with three writes queued', () => {
 
 test('a response that arrives after signing out is not stored', async () => {
   const { store } = await launchSignedInStore();
-  store.dispatch(submitCheckIn(CHECK_IN));
+  checkInThroughStore(store);
   await waitForEmptyQueue(store);
   interceptRequests(({ path }, forwardRequest) =>
     path === '/check-ins' ? forwardRequest().finally(() => store.dispatch(signOut())) : undefined,
@@ -200,7 +199,7 @@ test('a locked keychain delays a write and does not sign the member out', async 
   const getToken = jest.spyOn(services.tokenStore, 'getToken');
   getToken.mockRejectedValue(new Error('User interaction is not allowed.'));
   const store = await launchStore(services);
-  store.dispatch(submitCheckIn(CHECK_IN));
+  checkInThroughStore(store);
   await store.dispatch(flushSyncQueue());
 
   getToken.mockRestore();

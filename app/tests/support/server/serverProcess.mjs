@@ -24,7 +24,7 @@ runCommand(async () => {
       await writeFile(path.join(mediaDirectory, fileName), content);
     }
     await publishCatalog(server.database, catalog);
-    process.send({ apiUrl: server.url, databaseUrl: temporaryDatabase.url });
+    process.send({ apiUrl: server.url });
     await once(process, 'disconnect');
   } finally {
     await server.stop();

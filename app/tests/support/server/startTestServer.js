@@ -6,12 +6,11 @@ export default async function startTestServer() {
   const serverProcess = fork(require.resolve('./serverProcess.mjs'));
   serverProcess.send({ catalog: TEST_CATALOG, mediaFiles: TEST_MEDIA_FILES });
 
-  const { apiUrl, databaseUrl } = await new Promise((resolve, reject) => {
+  const { apiUrl } = await new Promise((resolve, reject) => {
     serverProcess.once('message', resolve);
     serverProcess.once('exit', (code) => reject(new Error(`The server exited with code ${code}`)));
   });
 
   process.env.TEST_API_URL = apiUrl;
-  process.env.TEST_DATABASE_URL = databaseUrl;
   globalThis.serverProcess = serverProcess;
 }
