@@ -35,13 +35,14 @@ export function createRanker({ classes, profile, checkIns, sessions, hasEntitlem
     moodChanges.map(({ technique, averageChange }) => [technique, averageChange]),
   );
 
+  const matchesConcern = (videoClass) => hasChosenConcern(videoClass, needs);
   const isPlayable = (videoClass) => isClassPlayable(videoClass, hasEntitlement);
   const isRepetition = (videoClass) => recentVideoPaths.has(videoClass.videoPath);
 
   function buildCandidate(videoClass, catalogIndex) {
     return {
       videoClass,
-      matchesConcern: hasChosenConcern(videoClass, needs),
+      matchesConcern: matchesConcern(videoClass),
       isRepetition: isRepetition(videoClass),
       points: getPoints(videoClass, needs),
       isPlayable: isPlayable(videoClass),
@@ -50,8 +51,7 @@ export function createRanker({ classes, profile, checkIns, sessions, hasEntitlem
     };
   }
 
-  /** Returns the best `count` published classes that pass isEligible, each with its own video. */
-  function getBestClasses(count, isEligible) {
+  function rankClasses(count, isEligible) {
     let topCandidates = [];
     classes.forEach((videoClass, catalogIndex) => {
       if (!videoClass.isWithdrawn && isEligible(videoClass)) {
@@ -60,6 +60,16 @@ export function createRanker({ classes, profile, checkIns, sessions, hasEntitlem
       }
     });
     return topCandidates.map(({ videoClass }) => videoClass);
+  }
+
+  /** Returns the best `count` published classes that pass isEligible, each with its own video. */
+  function getBestClasses(count, isEligible) {
+    // Classes for a chosen concern outrank all others, so the others rarely need ranking.
+    const matches = rankClasses(
+      count,
+      (videoClass) => matchesConcern(videoClass) && isEligible(videoClass),
+    );
+    return matches.length === count ? matches : rankClasses(count, isEligible);
   }
 
   return {

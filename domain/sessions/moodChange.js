@@ -7,6 +7,9 @@ const MIN_ANSWER_COUNT = 3;
  * Sessions with both moodBefore and moodAfter, the largest improvement first.
  */
 export function getMoodChangeByTechnique({ sessions, classes }) {
+  if (sessions.length < MIN_ANSWER_COUNT) {
+    return [];
+  }
   const techniqueByClassId = new Map();
   classes.forEach(({ id, technique }) => techniqueByClassId.set(id, technique));
 
