@@ -47,6 +47,7 @@ export function createRanker({ classes, profile, checkIns, sessions, hasEntitlem
       points: getPoints(videoClass, needs),
       isPlayable: isPlayable(videoClass),
       moodChange: moodChangeByTechnique[videoClass.technique] ?? 0,
+      isDaytimeSleepClass: videoClass.technique === 'sleep' && !needs.isEvening,
       dailyOrder: getDailyOrder(catalogIndex, dayNumber),
     };
   }

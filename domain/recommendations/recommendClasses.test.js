@@ -83,6 +83,12 @@ test('playability breaks a tie before the technique that helps', () => {
   assert.equal(getRecommendedIds({ classes, sessions: buildHelpfulSessions('cbt') })[2], 'cbt');
 });
 
+test('by day, a class of technique sleep loses a tie', () => {
+  const classes = [...buildStressClasses(20, { technique: 'sleep' }), buildStressClass('awake')];
+
+  assert.equal(getRecommendedIds({ classes })[0], 'awake');
+});
+
 test('ties keep their order through a day', () => {
   const classes = buildStressClasses(50);
 

@@ -6,6 +6,7 @@ function compareCandidates(first, second) {
     second.points - first.points ||
     second.isPlayable - first.isPlayable ||
     second.moodChange - first.moodChange ||
+    first.isDaytimeSleepClass - second.isDaytimeSleepClass ||
     first.dailyOrder - second.dailyOrder
   );
 }
