@@ -94,7 +94,7 @@ test('Free shows only free classes', async () => {
   expect(getMountedClassIds()).toEqual(['awake', 'cafe', 'meeting', 'panic']);
 });
 
-test('Favourites shows only the classes with a heart', async () => {
+test('Favourites shows only the favourite classes', async () => {
   await openExplore();
   enterQuery('bill');
   await pressButton('Add After opening a bill to favourites');
@@ -105,7 +105,7 @@ test('Favourites shows only the classes with a heart', async () => {
   expect(getMountedClassIds()).toEqual(['bill']);
 });
 
-test('Favourites explains the heart when there are none', async () => {
+test('Favourites shows its empty state when there are none', async () => {
   await openExplore();
 
   await pressButton('Favourites');
@@ -113,7 +113,7 @@ test('Favourites explains the heart when there are none', async () => {
   expect(await screen.findByText('No favourites yet')).toBeOnTheScreen();
 });
 
-test('a heart reaches the server', async () => {
+test('a Favourite reaches the server', async () => {
   const member = await openExplore();
   enterQuery('meeting');
 

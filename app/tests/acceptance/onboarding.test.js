@@ -47,7 +47,7 @@ test('Acceptance check 1, New account onboarding: Home shows 3 classes that each
   }
 });
 
-test('the answers reach the server, and causes may be empty', async () => {
+test('answers without a cause reach the server', async () => {
   const member = await openOnboarding();
 
   await completeOnboarding({ concerns: ['Panic'], causes: [], coachName: 'Theo' });

@@ -1,14 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { buildFocusProgress, fetchSyncedData, PROMPT_QUESTION } from '../player/playerSupport';
-import { launchSignedInApp, openTab, pressButton } from '../support/app';
+import { fetchSyncedData, PROMPT_QUESTION } from '../player/playerSupport';
+import { launchSignedInApp, pressButton } from '../support/app';
 import { playClassFor } from '../support/playback';
-
-async function openClassFromExplore(title) {
-  await openTab('Explore');
-  fireEvent.changeText(await screen.findByLabelText('Search classes'), title);
-  await pressButton(new RegExp(`^${title},`));
-}
+import { buildFocusProgress } from '../support/members';
+import { openClassFromExplore } from '../support/explore';
 
 test('Acceptance check 3, Session completion: 25 s of 30 s saves completed = true and prompts', async () => {
   const { member } = await launchSignedInApp({ isSubscriber: true });
@@ -25,7 +21,7 @@ test('Acceptance check 3, Session completion: 25 s of 30 s saves completed = tru
 test('Acceptance check 4, Incomplete session: 10 s of 30 s completes neither class nor series day', async () => {
   const { member } = await launchSignedInApp({
     isSubscriber: true,
-    seriesProgress: [buildFocusProgress([1])],
+    seriesProgress: [buildFocusProgress({ completedDays: [1] })],
   });
   await openClassFromExplore('Focus step 2');
 

@@ -3,7 +3,6 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildCheckIn } from '@leeway/server/tests/support/builders';
 
 import { selectCheckIns } from '../../src/store/checkIns/selectors';
-import { submitCheckIn } from '../../src/store/checkIns/thunks';
 import { waitForScheduledCount } from '../reminders/pushSupport';
 import {
   findWelcomeButton,
@@ -12,8 +11,8 @@ import {
 } from '../settings/settingsSupport';
 import { getStore, pressButton, pressControl, relaunchApp } from '../support/app';
 import { callApi } from '../support/members';
-import { buildErrorResponse, interceptRequests } from '../support/network';
-import { signInThroughStore } from '../support/store';
+import { failRequests, interceptRequests } from '../support/network';
+import { checkInThroughStore, signInThroughStore } from '../support/store';
 
 async function deleteAccountThroughSettings() {
   await typeDeletionConfirmation('DELETE');
@@ -55,10 +54,8 @@ test('Acceptance check 11, Account deletion: Welcome on relaunch, then onboardin
 
 test('a check-in that is still queued at deletion does not reach the next account', async () => {
   const { member, services } = await launchSettings();
-  interceptRequests(({ method }) =>
-    method === 'POST' ? buildErrorResponse(503, 'database_unavailable') : undefined,
-  );
-  getStore().dispatch(submitCheckIn({ mood: 2, stress: 4, source: 'home' }));
+  failRequests('POST');
+  checkInThroughStore(getStore());
 
   await deleteAccountThroughSettings();
   interceptRequests(null);

@@ -1,13 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { launchSignedInApp, openTab, pressButton } from '../support/app';
 import { fetchFromServer } from '../support/network';
 import { leavePlayer, loadClassVideo, playClassFor } from '../support/playback';
+import { searchExplore } from '../support/explore';
 
 test('Acceptance check 2, Locked class: the Paywall opens, and the class plays after a purchase', async () => {
   await launchSignedInApp();
-  await openTab('Explore');
-  fireEvent.changeText(await screen.findByLabelText('Search classes'), 'deadline');
+  await searchExplore('deadline');
 
   await pressButton(/^With a deadline close.*locked$/);
   await pressButton('Buy for £47.99 a year');

@@ -1,12 +1,18 @@
 import { buildCheckIn, buildSession } from '@leeway/server/tests/support/builders';
 import { act, isHiddenFromAccessibility, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import { PUBLIC_SCREENS, SCREENS_BY_STAGE } from '../../src/navigation/screens';
-import { HomeScreen } from '../../src/screens/home/HomeScreen';
-import { launchApp, launchSignedInApp, openTab, pressButton, pressControl } from '../support/app';
+import {
+  getNavigation,
+  launchApp,
+  launchSignedInApp,
+  openTab,
+  pressButton,
+  pressControl,
+} from '../support/app';
 import { createEmail } from '../support/members';
 import { enterCode, openCodeEntry } from '../support/signInFlow';
+import { setStandardTextSize } from '../support/device';
 
 const TODAY = '2026-01-05';
 const PARAMS_BY_ROUTE_NAME = {
@@ -48,8 +54,7 @@ function listControlProblems(screenName) {
   return problems.filter(Boolean).map((problem) => `${screenName}: ${problem}`);
 }
 
-// The preset's default fontScale is 2, so most other tests render only the large-text layouts.
-beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
+beforeAll(setStandardTextSize);
 
 describe('a screen reader can reach and name every control', () => {
   test('from Welcome to Onboarding', async () => {
@@ -79,7 +84,7 @@ describe('a screen reader can reach and name every control', () => {
       checkIns: [buildCheckIn({ localDate: TODAY })],
       sessions: [buildSession({ classId: 'meeting', localDate: TODAY })],
     });
-    const { navigation } = screen.UNSAFE_getByType(HomeScreen).props;
+    const navigation = getNavigation();
     const problems = [];
 
     for (const tabName of ['Home', 'Explore', 'Series', 'Progress']) {

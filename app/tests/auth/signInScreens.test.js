@@ -20,6 +20,7 @@ import {
   submitEmail,
 } from '../support/signInFlow';
 import { waitForSync } from '../support/store';
+import { millisecondsInHour } from 'date-fns/constants';
 
 const ONBOARDING_TITLE = 'What can we help with?';
 
@@ -203,7 +204,7 @@ describe('code entry', () => {
     await launchApp();
     await openCodeEntry(createEmail());
 
-    jest.setSystemTime(Date.now() - 3_600_000);
+    jest.setSystemTime(Date.now() - millisecondsInHour);
     act(() => jest.advanceTimersByTime(30_000));
 
     expect(screen.getByRole('button', { name: 'Send a new code' })).toBeOnTheScreen();

@@ -6,11 +6,11 @@ import { Circle, Path } from 'react-native-svg';
 
 import { ScoreChangeBadge } from '../../src/screens/progress/components/ScoreChangeBadge';
 import { explainSubscores } from '../../src/screens/progress/subscoreExplanations';
-import { createSession, saveSession } from '../../src/store/sessions/thunks';
 import { getStore, openTab, pressButton, pressControl } from '../support/app';
 import { returnToApp, setAirplaneMode } from '../support/device';
 import { interceptRequests, throwNetworkFailure } from '../support/network';
 import { buildHealthHistory, launchWithHealth, TODAY } from './launchWithHealth';
+import { playClassThroughStore } from '../support/store';
 
 function buildSessionOn(localDate, overrides) {
   return buildSession({
@@ -32,8 +32,7 @@ async function openProgress(options) {
 }
 
 function completeClass() {
-  const { dispatch } = getStore();
-  act(() => void dispatch(saveSession({ ...dispatch(createSession('meeting')), watchedSec: 30 })));
+  act(() => void playClassThroughStore(getStore(), 'meeting'));
 }
 
 /** Counts the points, and the visible lines between two points, that the chart library drew. */

@@ -1,15 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { HomeScreen } from '../../src/screens/home/HomeScreen';
 import { flushSyncQueue } from '../../src/store/syncQueue/thunks';
-import { getStore, launchSignedInApp } from '../support/app';
+import { getNavigation, getStore, launchSignedInApp } from '../support/app';
 
 export const PROMPT_QUESTION = 'How do you feel now?';
 
 /** Navigates straight to the Player, as a reminder does. */
 export async function openPlayer(classId) {
-  const { navigation } = screen.UNSAFE_getByType(HomeScreen).props;
-  await act(async () => navigation.navigate('Player', { classId }));
+  await act(async () => getNavigation().navigate('Player', { classId }));
 }
 
 /** Takes launchSignedInApp's options, and resolves to its result with the Player open. */
@@ -29,9 +27,4 @@ export function scrubTo(positionSec) {
 export async function fetchSyncedData(member) {
   await act(() => getStore().dispatch(flushSyncQueue()));
   return member.fetchServerData();
-}
-
-export function buildFocusProgress(completedDays) {
-  const startedAt = '2026-01-05T09:00:00.000Z';
-  return { seriesId: 'focus', startedAt, completedDays, state: 'active' };
 }

@@ -6,13 +6,8 @@ import { setAppState } from '../support/device';
 import { interceptRequests, setServerReachable, throwNetworkFailure } from '../support/network';
 import { leavePlayer, loadClassVideo, playClassFor } from '../support/playback';
 import { terminateApp } from '../support/process';
-import {
-  buildFocusProgress,
-  fetchSyncedData,
-  launchPlayer,
-  PROMPT_QUESTION,
-  scrubTo,
-} from './playerSupport';
+import { fetchSyncedData, launchPlayer, PROMPT_QUESTION, scrubTo } from './playerSupport';
+import { buildFocusProgress } from '../support/members';
 
 describe('the Session', () => {
   test('is not completed after scrubbing straight to 29 s of 30 s', async () => {
@@ -191,7 +186,7 @@ describe('the post-class prompt', () => {
   });
 
   test('leads to the completion screen after the last day of a series', async () => {
-    const seriesProgress = [buildFocusProgress([1, 2, 3, 4, 5, 6, 7])];
+    const seriesProgress = [buildFocusProgress({ completedDays: [1, 2, 3, 4, 5, 6, 7] })];
     await launchPrompt('focus-8', { isSubscriber: true, seriesProgress });
 
     await pressButton('Skip');

@@ -14,6 +14,7 @@ import { returnToApp } from '../support/device';
 import { setRegionSettings } from '../support/mocks/expoLocalization';
 import { terminateApp } from '../support/process';
 import { waitForNextReminder, waitForScheduledCount } from './pushSupport';
+import { millisecondsInDay } from 'date-fns/constants';
 
 const CARD_TITLE = 'Want a gentle nudge?';
 
@@ -156,7 +157,7 @@ describe('a delivered reminder', () => {
   test('a subscriber who has been away for five days reaches a paid class', async () => {
     const { services } = await launchSignedInApp({ isSubscriber: true });
 
-    returnToApp(Date.now() + 5 * 86_400_000);
+    returnToApp(Date.now() + 5 * millisecondsInDay);
     act(() => services.push.openReminder({ ...REMINDER, classId: 'bill' }));
 
     await expectPlayerWithClass('After opening a bill');

@@ -1,15 +1,13 @@
 import { buildSeriesProgress } from '@leeway/server/tests/support/builders';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { millisecondsInHour } from 'date-fns/constants';
 
 import { launchSignedInApp, openTab, pressButton, relaunchApp } from '../support/app';
 import { returnToApp, setAirplaneMode } from '../support/device';
 import { interceptRequests } from '../support/network';
 import { leavePlayer, loadClassVideo, playClassFor } from '../support/playback';
-
-function buildFocusProgress(overrides) {
-  return buildSeriesProgress({ seriesId: 'focus', ...overrides });
-}
+import { buildFocusProgress } from '../support/members';
+import { openClassFromExplore } from '../support/explore';
 
 function launchSubscriber(...seriesProgress) {
   return launchSignedInApp({ isSubscriber: true, seriesProgress });
@@ -57,9 +55,7 @@ describe('Series detail', () => {
     "day $dayNumber's class completed from Explore while day 2 is next leaves $expectedDayCount of 8 days",
     async ({ dayNumber, expectedDayCount }) => {
       await launchSubscriber(buildFocusProgress({ completedDays: [1] }));
-      await openTab('Explore');
-      fireEvent.changeText(await screen.findByLabelText('Search classes'), `step ${dayNumber}`);
-      await pressButton(new RegExp(`^Focus step ${dayNumber}`));
+      await openClassFromExplore(`Focus step ${dayNumber}`);
 
       await completeOpenClass();
 

@@ -2,22 +2,12 @@ import { buildCheckIn } from '@leeway/server/tests/support/builders';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { submitCheckIn } from '../../src/store/checkIns/thunks';
 import { waitForScheduledCount } from '../reminders/pushSupport';
 import { getStore, pressButton, pressControl } from '../support/app';
 import { setAirplaneMode } from '../support/device';
-import { buildErrorResponse, interceptRequests, setServerReachable } from '../support/network';
+import { failRequests, setServerReachable } from '../support/network';
 import { findWelcomeButton, launchSettings, typeDeletionConfirmation } from './settingsSupport';
-
-function queueCheckIn() {
-  getStore().dispatch(submitCheckIn({ mood: 2, stress: 4, source: 'home' }));
-}
-
-function failRequests(failingMethod) {
-  interceptRequests(({ method }) =>
-    method === failingMethod ? buildErrorResponse(503, 'database_unavailable') : undefined,
-  );
-}
+import { checkInThroughStore } from '../support/store';
 
 describe('Settings', () => {
   test('the signed-in address is shown', async () => {
@@ -118,7 +108,7 @@ describe('Export my data', () => {
   test('the file includes changes that the server has not accepted yet', async () => {
     const { services } = await launchSettings();
     failRequests('POST');
-    queueCheckIn();
+    checkInThroughStore(getStore());
 
     const { unsentChanges } = await exportData(services);
 
@@ -157,7 +147,7 @@ describe('Sign out', () => {
   test('queued changes are sent first', async () => {
     const { member } = await launchSettings();
     setAirplaneMode(true);
-    queueCheckIn();
+    checkInThroughStore(getStore());
     await pressButton('Sign out');
     setServerReachable(true);
 
@@ -170,7 +160,7 @@ describe('Sign out', () => {
   test('offline, discarding an unsent change needs a second confirmation', async () => {
     await launchSettings();
     setAirplaneMode(true);
-    queueCheckIn();
+    checkInThroughStore(getStore());
 
     await confirmSignOut();
     await screen.findByText('1 change is only on this phone');

@@ -7,9 +7,15 @@ import { setAppState } from './device';
 import { registerProcess, terminateApp } from './process';
 import { createServices } from './services';
 import { flushStorage, launchSignedInStore, waitForState, waitForSync } from './store';
+import { HomeScreen } from '../../src/screens/home/HomeScreen';
 
 export function getStore() {
   return screen.UNSAFE_getByType(Provider).props.store;
+}
+
+/** Returns Home's navigation object, which can open any of a member's screens. */
+export function getNavigation() {
+  return screen.UNSAFE_getByType(HomeScreen).props.navigation;
 }
 
 export function renderApp(services) {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { FAKE_STORE, formatFakeReceipt } from '@leeway/dev/fakeReceipt';
 import { PRODUCT_IDS } from '@leeway/domain';
-import { buildProfile } from '@leeway/server/tests/support/builders';
+import { buildProfile, buildSeriesProgress } from '@leeway/server/tests/support/builders';
 
 import { API_URL, fetchFromServer } from './network';
 
@@ -32,6 +32,11 @@ export async function fetchSignInCode(email) {
 export async function requestSignInCode(email) {
   await callApi('POST', '/auth/code', { body: { email } });
   return fetchSignInCode(email);
+}
+
+/** Returns a SeriesProgress for the test catalog's series "Eight days of focus". */
+export function buildFocusProgress(overrides) {
+  return buildSeriesProgress({ seriesId: 'focus', ...overrides });
 }
 
 /** Creates an account on the server. With `profile: null` it has not been through onboarding. */

@@ -81,6 +81,13 @@ export function buildErrorResponse(status, code) {
   return new Response(JSON.stringify({ error: { code, message: code } }), { status });
 }
 
+/** Answers 503 to each of the app's requests that has failingMethod. */
+export function failRequests(failingMethod) {
+  interceptRequests(({ method }) =>
+    method === failingMethod ? buildErrorResponse(503, 'database_unavailable') : undefined,
+  );
+}
+
 /** Leaves the request unanswered and advances the clock until the app aborts it. */
 export function timeOutRequest({ signal }) {
   while (!signal.aborted) {

@@ -1,6 +1,6 @@
 import { setImmediate as waitForEventLoop } from 'node:timers/promises';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { selectIsSignedIn } from '../../src/store/account/selectors';
 import { flushSyncQueue } from '../../src/store/syncQueue/thunks';

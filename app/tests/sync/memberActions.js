@@ -1,5 +1,5 @@
 // A model of what a member does, and of the server data that must result, for faultSequences.test.js.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { submitCheckIn } from '../../src/store/checkIns/thunks';
 import { toggleFavourite } from '../../src/store/favourites/thunks';
