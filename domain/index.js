@@ -17,5 +17,6 @@ export * from './series/seriesProgress.js';
 export * from './sessions/completion.js';
 export * from './sessions/moodChange.js';
 export * from './sync/updatedAt.js';
+export * from './time/duration.js';
 export * from './time/localTime.js';
 export * from './time/nightTime.js';

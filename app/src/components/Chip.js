@@ -11,7 +11,6 @@ export function Chip({
   icon: Icon,
   trailingIcon: TrailingIcon,
   isSelected = false,
-  style,
   ...touchableProps
 }) {
   const { colors } = useTheme();
@@ -23,7 +22,7 @@ export function Chip({
     <Touchable
       accessibilityLabel={label}
       aria-selected={isSelected}
-      style={[styles.target, style]}
+      style={styles.target}
       {...touchableProps}
     >
       <Pill

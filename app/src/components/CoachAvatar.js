@@ -5,12 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { IconTile } from './IconTile';
 
 /** Decorative: the parent names the coach. An icon shows until photoUrl loads, and if it fails. */
-export function CoachAvatar({ photoUrl, size = 48, style }) {
+export function CoachAvatar({ photoUrl, size = 48 }) {
   return (
-    <View
-      aria-hidden
-      style={[styles.frame, { width: size, height: size, borderRadius: size / 2 }, style]}
-    >
+    <View aria-hidden style={[styles.frame, { width: size, height: size, borderRadius: size / 2 }]}>
       <IconTile icon={UserRound} size={size} isRound />
       <Image
         source={photoUrl}

@@ -2,17 +2,18 @@ import { getCrisisLine, HELPLINE_DIRECTORY_URL } from '@leeway/domain';
 import { useLocales } from 'expo-localization';
 import Phone from 'lucide-react-native/icons/phone';
 import { Linking } from 'react-native';
-import Toast from 'react-native-toast-message';
 
 import { createStylesHook } from '../theme/createStylesHook';
 import { useTheme } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+import { showInfoToast } from '../adapters/toast';
 
 const DIRECTORY_LINK = {
   url: HELPLINE_DIRECTORY_URL,
   label: 'In crisis? Call your local emergency services, or\u00a0visit\u00a0findahelpline.com',
-  failureText: { text1: 'The page couldn’t open', text2: 'Type findahelpline.com into a browser.' },
+  failureMessage: 'The page couldn’t open',
+  failureHint: 'Type findahelpline.com into a browser.',
 };
 
 function getCrisisLink(regionCode) {
@@ -23,7 +24,8 @@ function getCrisisLink(regionCode) {
     icon: Phone,
     url,
     label: `In crisis? Call ${phoneNumber} (${name})`,
-    failureText: { text1: 'The call didn’t start', text2: `Dial ${phoneNumber} from any phone.` },
+    failureMessage: 'The call didn’t start',
+    failureHint: `Dial ${phoneNumber} from any phone.`,
   };
 }
 
@@ -32,14 +34,14 @@ export function CrisisLine({ isOnDark = false }) {
   const { colors } = useTheme();
   const styles = useStyles();
   const [{ regionCode }] = useLocales();
-  const { icon: Icon, url, label, failureText } = getCrisisLink(regionCode);
+  const { icon: Icon, url, label, failureMessage, failureHint } = getCrisisLink(regionCode);
   const color = isOnDark ? 'onPrimary' : 'primary';
 
   async function openLink() {
     try {
       await Linking.openURL(url);
     } catch {
-      Toast.show({ type: 'info', ...failureText });
+      showInfoToast(failureMessage, failureHint);
     }
   }
 

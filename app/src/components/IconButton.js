@@ -15,7 +15,6 @@ export function IconButton({
   size = 44,
   color,
   isFilled = false,
-  style,
   ...touchableProps
 }) {
   const { colors } = useTheme();
@@ -26,11 +25,7 @@ export function IconButton({
   return (
     <Touchable
       accessibilityLabel={label}
-      style={[
-        styles.button,
-        { width: size, height: size, backgroundColor: colors[background] },
-        style,
-      ]}
+      style={[styles.button, { width: size, height: size, backgroundColor: colors[background] }]}
       {...touchableProps}
     >
       <Icon size={size / 2} color={iconColor} fill={isFilled ? iconColor : 'none'} />

@@ -4,7 +4,7 @@ import { createStylesHook } from '../theme/createStylesHook';
 import { GradientView } from './GradientView';
 
 /** progress is a fraction from 0 to 1. */
-export function ProgressBar({ progress, label, style }) {
+export function ProgressBar({ progress, label }) {
   const styles = useStyles();
   const percent = Math.round(progress * 100);
 
@@ -16,7 +16,7 @@ export function ProgressBar({ progress, label, style }) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, style]}
+      style={styles.track}
     >
       <GradientView gradient="decorativeGradient" style={[styles.fill, { width: `${percent}%` }]} />
     </View>

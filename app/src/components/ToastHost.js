@@ -15,7 +15,7 @@ const RENDERERS_BY_TYPE = {
   error: (toast) => <ToastMessage {...toast} tone="error" />,
 };
 
-/** Renders the messages passed to Toast.show. Mount it once, after the navigator. */
+/** Renders the messages of adapters/toast.js. Mount it once, after the navigator. */
 export function ToastHost() {
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();

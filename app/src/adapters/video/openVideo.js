@@ -4,7 +4,7 @@ const POSITION_INTERVAL_SEC = 0.25;
 /** A seek stops short of the end, because players differ on whether it would emit playToEnd. */
 const SEEK_END_MARGIN_SEC = 0.25;
 
-/** Acquires an expo-video player for source and normalises its events across platforms. */
+/** Acquires an expo-video player for source and normalizes its events across platforms. */
 export function openVideo(source) {
   const player = acquirePlayer(source);
   let subscriptions = [];

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import Toast from 'react-native-toast-message';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -7,10 +6,12 @@ import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
 import { ScreenIntro } from '../../components/ScreenIntro';
 import { requestSignInCode, signIn } from '../../store/account/thunks';
-import { CODE_LENGTH, CodeField } from './components/CodeField';
+import { CodeField } from './components/CodeField';
 import { FailureNotice } from './components/FailureNotice';
 import { ResendButton } from './components/ResendButton';
 import { useSignInRequest } from './useSignInRequest';
+import { showSuccessToast } from '../../adapters/toast';
+import { ONE_TIME_CODE_LENGTH, ONE_TIME_CODE_LIFETIME_MIN } from '@leeway/domain';
 
 export function CodeEntryScreen({ navigation, route }) {
   const { email } = route.params;
@@ -21,8 +22,11 @@ export function CodeEntryScreen({ navigation, route }) {
   const { failure } = verification;
 
   async function submitCode(submittedCode) {
-    if (submittedCode.length < CODE_LENGTH) {
-      verification.setFailure({ kind: 'input', message: `Enter all ${CODE_LENGTH} digits.` });
+    if (submittedCode.length < ONE_TIME_CODE_LENGTH) {
+      verification.setFailure({
+        kind: 'input',
+        message: `Enter all ${ONE_TIME_CODE_LENGTH} digits.`,
+      });
       return;
     }
     const outcome = await verification.sendRequest(signIn({ email, code: submittedCode }));
@@ -37,7 +41,7 @@ export function CodeEntryScreen({ navigation, route }) {
     }
     setCode(nextCode);
     verification.setFailure(null);
-    if (nextCode.length === CODE_LENGTH) {
+    if (nextCode.length === ONE_TIME_CODE_LENGTH) {
       submitCode(nextCode);
     }
   }
@@ -48,14 +52,15 @@ export function CodeEntryScreen({ navigation, route }) {
       setCode('');
       setResendCount(resendCount + 1);
       verification.setFailure(null);
-      Toast.show({ type: 'success', text1: 'A new code is on its way' });
+      showSuccessToast('A new code is on its way');
     }
   }
 
   return (
     <Screen title="Sign in" onBack={navigation.goBack}>
       <ScreenIntro title="Check your email">
-        We sent a code to <AppText variant="bodyStrong">{email}</AppText>. It works for 10 minutes.
+        We sent a code to <AppText variant="bodyStrong">{email}</AppText>. It works for{' '}
+        {ONE_TIME_CODE_LIFETIME_MIN} minutes.
       </ScreenIntro>
       <Card>
         <CodeField

@@ -1,6 +1,5 @@
-import { orderByRelevance } from '@leeway/domain';
+import { computeSum, convertToWholeMinutes, orderByRelevance } from '@leeway/domain';
 import { createSelector } from '@reduxjs/toolkit';
-import { secondsInMinute } from 'date-fns/constants';
 
 import {
   selectClassesById,
@@ -38,10 +37,10 @@ export const selectCoachTotals = createSelector(
     const coachSessions = sessions.filter(
       ({ completed, classId }) => completed && classesById[classId]?.coachId === coachId,
     );
-    const watchedSec = coachSessions.reduce((sum, session) => sum + session.watchedSec, 0);
+    const watchedSec = computeSum(coachSessions.map((session) => session.watchedSec));
     return {
       classCount: coachSessions.length,
-      minuteCount: Math.ceil(watchedSec / secondsInMinute),
+      minuteCount: convertToWholeMinutes(watchedSec),
     };
   },
 );

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { getCoachPhotoUrl } from '../../services/mediaUrls';
 import { useServices } from '../../services/ServicesContext';
-import { selectCoaches } from '../../store/catalog/selectors';
+import { selectPublishedCoaches } from '../../store/catalog/selectors';
 import {
   CAUSE_APPEARANCE,
   CONCERN_APPEARANCE,
@@ -17,7 +17,7 @@ function buildTaxonomyOptions(labelsById, appearanceById) {
 /** Returns the single-choice filters. field names the search criterion that each one sets. */
 export function useFilters() {
   const { apiUrl } = useServices();
-  const coaches = useSelector(selectCoaches);
+  const coaches = useSelector(selectPublishedCoaches);
 
   return [
     {

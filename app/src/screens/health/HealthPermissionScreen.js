@@ -2,10 +2,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useState } from 'react';
-import Toast from 'react-native-toast-message';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { showErrorToast } from '../../adapters/toast';
+import { showErrorToast, showInfoToast } from '../../adapters/toast';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { EmptyState } from '../../components/EmptyState';
@@ -38,7 +37,7 @@ export function HealthPermissionScreen({ navigation, route }) {
     try {
       const problem = describeAccessProblem(await dispatch(requestHealthAccess()), storeName);
       if (problem) {
-        Toast.show({ type: 'info', text1: problem.title });
+        showInfoToast(problem.title);
       } else if (!isSetup && navigation.isFocused()) {
         navigation.goBack();
       }

@@ -8,15 +8,21 @@ import { CompletionView } from '../../components/CompletionView';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { selectCoachById, selectSeriesById } from '../../store/catalog/selectors';
 import { selectSeriesClasses } from './selectors';
+import { computeSum, convertToWholeMinutes } from '@leeway/domain';
 
 export function SeriesCompletionScreen({ navigation, route }) {
   const series = useSelector((state) => selectSeriesById(state, route.params.seriesId));
   const coach = useSelector((state) => selectCoachById(state, series.coachId));
   const classes = useSelector((state) => selectSeriesClasses(state, series));
-  const totalSec = classes.reduce((sum, { durationSec }) => sum + durationSec, 0);
+  const totalSec = computeSum(classes.map(({ durationSec }) => durationSec));
   const metrics = [
     { value: series.days, label: 'Days completed', icon: CalendarCheck, tone: 'primary' },
-    { value: Math.round(totalSec / 60), label: 'Minutes of classes', icon: Timer, tone: 'accent' },
+    {
+      value: convertToWholeMinutes(totalSec),
+      label: 'Minutes of classes',
+      icon: Timer,
+      tone: 'accent',
+    },
   ];
   useAnnouncement(`Series complete: ${series.title}`);
 

@@ -11,7 +11,7 @@ const selectAllCoaches = (state) => state.catalog.coaches;
 export const selectAllClasses = (state) => state.catalog.classes;
 export const selectAllSeries = (state) => state.catalog.series;
 
-export const selectCoaches = createSelector([selectAllCoaches], excludeWithdrawn);
+export const selectPublishedCoaches = createSelector([selectAllCoaches], excludeWithdrawn);
 export const selectPublishedClasses = createSelector([selectAllClasses], excludeWithdrawn);
 export const selectPublishedSeries = createSelector([selectAllSeries], excludeWithdrawn);
 

@@ -4,11 +4,10 @@ import { TextInput, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { FieldError } from '../../../components/FieldError';
 import { createStylesHook } from '../../../theme/createStylesHook';
+import { ONE_TIME_CODE_LENGTH } from '@leeway/domain';
 
-export const CODE_LENGTH = 6;
-
-const LABEL = `${CODE_LENGTH}-digit code`;
-const WHOLE_CODE_PATTERN = new RegExp(`\\d{${CODE_LENGTH}}`);
+const LABEL = `${ONE_TIME_CODE_LENGTH}-digit code`;
+const WHOLE_CODE_PATTERN = new RegExp(`\\d{${ONE_TIME_CODE_LENGTH}}`);
 
 /**
  * text is typed digits, a pasted code with separators, or a pasted sentence that holds the code.
@@ -17,7 +16,7 @@ const WHOLE_CODE_PATTERN = new RegExp(`\\d{${CODE_LENGTH}}`);
 function extractCode(text, previousValue) {
   const appendedText = text.startsWith(previousValue) ? text.slice(previousValue.length) : text;
   const wholeCode = appendedText.match(WHOLE_CODE_PATTERN)?.[0];
-  return wholeCode ?? text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+  return wholeCode ?? text.replace(/\D/g, '').slice(0, ONE_TIME_CODE_LENGTH);
 }
 
 /** One input covers the digit boxes, so paste, autofill and screen readers see a single field. */
@@ -32,7 +31,7 @@ export function CodeField({ value, error, onChange }) {
       </AppText>
       <View>
         <View aria-hidden style={styles.boxes}>
-          {Array.from({ length: CODE_LENGTH }, (_, index) => (
+          {Array.from({ length: ONE_TIME_CODE_LENGTH }, (_, index) => (
             <View
               key={index}
               style={[

@@ -6,7 +6,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { LoadingState } from '../../../components/LoadingState';
 import { getCoachPhotoUrl } from '../../../services/mediaUrls';
 import { useServices } from '../../../services/ServicesContext';
-import { selectCoaches } from '../../../store/catalog/selectors';
+import { selectPublishedCoaches } from '../../../store/catalog/selectors';
 import { selectIsSyncPending } from '../../../store/sync/selectors';
 import { syncWithServer } from '../../../store/sync/thunks';
 import { createStylesHook } from '../../../theme/createStylesHook';
@@ -17,7 +17,7 @@ export function CoachPicker({ value, onChange }) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const { apiUrl } = useServices();
-  const coaches = useSelector(selectCoaches);
+  const coaches = useSelector(selectPublishedCoaches);
   const isSyncPending = useSelector(selectIsSyncPending);
 
   if (coaches.length === 0) {

@@ -13,7 +13,7 @@ import { selectIsFavourite } from '../../../store/favourites/selectors';
 import { toggleFavourite } from '../../../store/favourites/thunks';
 import { useTheme } from '../../../theme/useTheme';
 
-/** Memoized and subscribed on its own, so a keystroke or a heart re-renders no other card. */
+/** Memoized and subscribed on its own, so a keystroke or a favourite re-renders no other card. */
 export const ClassGridCell = memo(function ClassGridCell({ videoClass, columnCount }) {
   const { spacing } = useTheme();
   const dispatch = useDispatch();

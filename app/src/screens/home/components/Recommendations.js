@@ -8,7 +8,7 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { useOpenClass } from '../../../navigation/useOpenClass';
 import { getMediaUrl } from '../../../services/mediaUrls';
 import { useServices } from '../../../services/ServicesContext';
-import { selectCoaches } from '../../../store/catalog/selectors';
+import { selectPublishedCoaches } from '../../../store/catalog/selectors';
 import { selectHasEntitlement } from '../../../store/entitlement/selectors';
 import { selectRecommendations } from '../../../store/recommendations/selectors';
 import { createStylesHook } from '../../../theme/createStylesHook';
@@ -19,7 +19,7 @@ export function Recommendations() {
   const { apiUrl } = useServices();
   const openClass = useOpenClass();
   const recommendations = useSelector(selectRecommendations);
-  const coaches = useSelector(selectCoaches);
+  const coaches = useSelector(selectPublishedCoaches);
   const hasEntitlement = useSelector(selectHasEntitlement);
   const styles = useStyles();
   const isPlayable = (videoClass) => isClassPlayable(videoClass, hasEntitlement);

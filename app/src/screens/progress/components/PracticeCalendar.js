@@ -1,5 +1,10 @@
-import { addMonthsToMonth, buildCalendarMonth, getMonthOfDate } from '@leeway/domain';
-import { daysInWeek, secondsInMinute } from 'date-fns/constants';
+import {
+  addMonthsToMonth,
+  buildCalendarMonth,
+  convertToWholeMinutes,
+  getMonthOfDate,
+} from '@leeway/domain';
+import { daysInWeek } from 'date-fns/constants';
 import { getCalendars } from 'expo-localization';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -33,7 +38,7 @@ function listMonthMetrics({ dayCount, classCount, watchedSec }) {
   return [
     { label: 'Days', value: dayCount, tone: 'primary' },
     { label: 'Classes', value: classCount, tone: 'violet' },
-    { label: 'Minutes', value: Math.ceil(watchedSec / secondsInMinute), tone: 'teal' },
+    { label: 'Minutes', value: convertToWholeMinutes(watchedSec), tone: 'teal' },
   ];
 }
 

@@ -1,7 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { View } from 'react-native';
-import Toast from 'react-native-toast-message';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Button } from '../../../components/Button';
@@ -11,6 +10,7 @@ import { deleteAccount } from '../../../store/account/thunks';
 import { selectIsOnline } from '../../../store/device/selectors';
 import { selectAccessStatus } from '../../../store/entitlement/selectors';
 import { createStylesHook } from '../../../theme/createStylesHook';
+import { showSuccessToast } from '../../../adapters/toast';
 
 const CONFIRMATION_WORD = 'DELETE';
 const OFFLINE_MESSAGE = 'You’re offline. Connect to delete your account.';
@@ -36,11 +36,10 @@ export function DeletionForm() {
       setStatus('failed');
       return;
     }
-    Toast.show({
-      type: 'success',
-      text1: 'Your account has been deleted',
-      text2: hasSubscription ? BILLING_MESSAGE : undefined,
-    });
+    showSuccessToast(
+      'Your account has been deleted',
+      hasSubscription ? BILLING_MESSAGE : undefined,
+    );
   }
 
   return (
