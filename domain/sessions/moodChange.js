@@ -7,6 +7,7 @@ const MIN_ANSWER_COUNT = 3;
  * Sessions with both moodBefore and moodAfter, the largest improvement first.
  */
 export function getMoodChangeByTechnique({ sessions, classes }) {
+  // Skips indexing the catalog when no technique can have enough answers.
   if (sessions.length < MIN_ANSWER_COUNT) {
     return [];
   }
