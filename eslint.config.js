@@ -1,11 +1,22 @@
 import js from '@eslint/js';
-import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import expoConfig from 'eslint-config-expo/flat.js';
+import importPlugin from 'eslint-plugin-import';
 import globals from 'globals';
 
+const WORKSPACE_NAMES = ['app', 'benchmarks', 'content', 'dev', 'domain', 'e2e', 'server'];
 const TEST_FILES = ['**/*.test.js', '**/tests/**'];
 const REACT_NATIVE_FILES = ['app/**/*.js', 'dev/**/*.js'];
 const HERMES_FILES = ['app/index.js', 'app/{src,modules}/**/*.js', 'dev/**/*.js', 'domain/**/*.js'];
+
+const IMPORT_ORDER = {
+  groups: ['builtin', ['external', 'internal'], ['parent', 'sibling', 'index']],
+  pathGroups: [{ pattern: './**', group: 'sibling', position: 'after' }],
+  distinctGroup: false,
+  'newlines-between': 'always',
+  alphabetize: { order: 'asc', caseInsensitive: true },
+  named: true,
+};
 
 const HERMES_MESSAGE = 'Hermes does not implement this built-in.';
 const PROPERTIES_MISSING_FROM_HERMES = [
@@ -26,8 +37,9 @@ const PROPERTIES_MISSING_FROM_HERMES = [
   { object: 'Intl', property: 'Segmenter' },
 ];
 
-/** Returns an import pattern that matches the workspaces by package name or by relative path. */
-function forbidWorkspaces(...workspaceNames) {
+/** Returns an import pattern that matches every other workspace, by package name or by path. */
+function forbidWorkspacesExcept(...allowedNames) {
+  const workspaceNames = WORKSPACE_NAMES.filter((name) => !allowedNames.includes(name));
   return {
     regex: `^(@leeway/|(\\.\\./)+)(${workspaceNames.join('|')})(/|$)`,
     message: 'This import runs against the directions in docs/architecture.md.',
@@ -57,7 +69,14 @@ export default defineConfig([
   js.configs.recommended,
   {
     languageOptions: { ecmaVersion: 'latest', globals: globals.node },
-    rules: { eqeqeq: 'error', 'no-nested-ternary': 'error', 'prefer-const': 'error' },
+    plugins: importPlugin.flatConfigs.recommended.plugins,
+    rules: {
+      eqeqeq: 'error',
+      'import/no-extraneous-dependencies': 'error',
+      'import/order': ['error', IMPORT_ORDER],
+      'no-nested-ternary': 'error',
+      'prefer-const': 'error',
+    },
   },
   { files: REACT_NATIVE_FILES, ignores: ['dev/server/**'], extends: [expoConfig] },
   { files: ['app/**/*.test.js', 'app/tests/**'], languageOptions: { globals: globals.jest } },
@@ -76,14 +95,15 @@ export default defineConfig([
       ],
     },
   },
-  restrictImports(
-    ['app/**/*.js'],
-    [forbidWorkspaces('content', 'dev', 'server'), OVERSIZED_IMPORTS],
-  ),
+  restrictImports(['app/**/*.js'], [forbidWorkspacesExcept('app', 'domain'), OVERSIZED_IMPORTS]),
   restrictImports(
     ['domain/**/*.js'],
-    [forbidWorkspaces('app', 'content', 'dev', 'server'), OVERSIZED_IMPORTS, IO_IMPORTS],
+    [forbidWorkspacesExcept('domain'), OVERSIZED_IMPORTS, IO_IMPORTS],
   ),
-  restrictImports(['server/**/*.js'], [forbidWorkspaces('app', 'content', 'dev')]),
-  restrictImports(['content/**/*.js'], [forbidWorkspaces('app', 'dev')]),
+  restrictImports(['server/**/*.js'], [forbidWorkspacesExcept('domain', 'server')]),
+  restrictImports(['content/**/*.js'], [forbidWorkspacesExcept('content', 'domain', 'server')]),
+  restrictImports(
+    ['dev/**/*.js'],
+    [forbidWorkspacesExcept('app', 'content', 'dev', 'domain', 'server')],
+  ),
 ]);

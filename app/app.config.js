@@ -1,4 +1,5 @@
 const { APP_ID } = require('@leeway/domain/access/products.js');
+
 const { version } = require('./package.json');
 const blockedPermissions = require('./plugins/blockedPermissions');
 

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, before, beforeEach, test } from 'node:test';
+
 import { TEST_LOGINS } from '@leeway/dev/server/testLogins.js';
+
 import {
   getPlayableClassButtons,
   pressButton,

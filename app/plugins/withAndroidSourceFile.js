@@ -1,5 +1,6 @@
 const fs = require('node:fs/promises');
 const path = require('node:path');
+
 const { withDangerousMod } = require('expo/config-plugins');
 
 /** Writes the result of getContent() to relativePath under android/app/src/main. */

@@ -1,5 +1,7 @@
 const fs = require('node:fs/promises');
+
 const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
+
 const withAndroidSourceFile = require('./withAndroidSourceFile');
 
 /**

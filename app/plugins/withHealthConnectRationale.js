@@ -1,5 +1,7 @@
 const fs = require('node:fs/promises');
+
 const { AndroidConfig, withAndroidManifest, withPlugins } = require('expo/config-plugins');
+
 const withAndroidSourceFile = require('./withAndroidSourceFile');
 
 const ACTIVITY_NAME = 'app.leeway.privacy.PrivacyPolicyActivity';

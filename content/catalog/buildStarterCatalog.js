@@ -1,11 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+
+import { MEDIA_URL_PREFIX } from '@leeway/server/src/media/fileNames.js';
 import { buildMediaFileName } from '@leeway/server/src/publishing/mediaStorage.js';
+
 import { COACHES } from '../library/coaches.js';
 import { SERIES } from '../library/series/index.js';
 import { buildCaptionTrack } from './buildCaptionTrack.js';
 import { planClasses } from './planClasses.js';
-import { MEDIA_URL_PREFIX } from '@leeway/server/src/media/fileNames.js';
 
 const RENDERED_MEDIA_URL = new URL('../media/', import.meta.url);
 const NON_BREAKING_HYPHEN = '\u2011';

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { gzipSync } from 'node:zlib';
-import { CAUSES, CONCERNS, TECHNIQUES, recommendClasses } from '@leeway/domain';
+
+import { CAUSES, CONCERNS, recommendClasses, TECHNIQUES } from '@leeway/domain';
+
 import { buildStarterCatalog } from './buildStarterCatalog.js';
 
 const catalog = await buildStarterCatalog();

@@ -1,6 +1,6 @@
 import { COACHES } from '../library/coaches.js';
 import { SITUATIONS } from '../library/situations/index.js';
-import { THUMBNAIL_COUNTS, formatThumbnailName } from '../library/thumbnails.js';
+import { formatThumbnailName, THUMBNAIL_COUNTS } from '../library/thumbnails.js';
 import { selectExercise } from './selectExercise.js';
 
 // Each coach steps through a set one image per situation, starting this many images after the

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+
 import { planClasses } from './planClasses.js';
 import { selectExercise } from './selectExercise.js';
 

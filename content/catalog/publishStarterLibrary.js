@@ -1,6 +1,7 @@
 import { publishCatalog } from '@leeway/server/src/catalog/publishCatalog.js';
 import { listCatalogRecords } from '@leeway/server/src/catalog/queries.js';
 import { storeMediaContent } from '@leeway/server/src/publishing/mediaStorage.js';
+
 import { buildStarterCatalog } from './buildStarterCatalog.js';
 
 function getWithdrawnIds(records) {

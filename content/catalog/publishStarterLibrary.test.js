@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
-import { mkdtemp, readFile, readdir, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
+
 import { publishCatalog } from '@leeway/server/src/catalog/publishCatalog.js';
 import { getCatalogUpdatedAt, listCatalogRecords } from '@leeway/server/src/catalog/queries.js';
 import { createTestDatabase } from '@leeway/server/tests/support/testDatabase.js';
 import webvtt from 'node-webvtt';
+
 import { publishStarterLibrary } from './publishStarterLibrary.js';
 
 let testDatabase;

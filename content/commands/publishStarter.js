@@ -2,6 +2,7 @@ import { runCommand } from '@leeway/server/src/commands/runCommand.js';
 import { createDatabase } from '@leeway/server/src/database/createDatabase.js';
 import { formatChangeCounts } from '@leeway/server/src/publishing/formatChanges.js';
 import { readSettings } from '@leeway/server/src/settings.js';
+
 import { publishStarterLibrary } from '../index.js';
 
 await runCommand(async () => {

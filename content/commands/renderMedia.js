@@ -1,7 +1,9 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+
 import { CommandError, runCommand } from '@leeway/server/src/commands/runCommand.js';
 import cliProgress from 'cli-progress';
+
 import { EXERCISES } from '../library/exercises/index.js';
 import { createShot } from '../renderer/scenes/shot.js';
 import { STILL_SETS } from '../renderer/stills/stillSets.js';

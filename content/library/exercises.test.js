@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+
 import { CONCERNS, TECHNIQUES } from '@leeway/domain';
+
 import { COACHES } from './coaches.js';
 import { EXERCISES } from './exercises/index.js';
 import { TRAIT_DESCRIPTIONS } from './traits.js';

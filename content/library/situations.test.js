@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+
 import { CAUSES, CONCERNS } from '@leeway/domain';
+
 import { SITUATIONS } from './situations/index.js';
 import { TRAIT_DESCRIPTIONS } from './traits.js';
 

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { userInfo } from 'node:os';
+
 import { CommandError } from '@leeway/server/src/commands/runCommand.js';
 import { readSettings } from '@leeway/server/src/settings.js';
 import pg from 'pg';

@@ -1,9 +1,9 @@
 import { PRODUCT_IDS } from '@leeway/domain';
 import { InvalidReceiptError } from '@leeway/server/src/entitlement/storeErrors.js';
 import { verifyPurchase } from '@leeway/server/src/entitlement/subscriptions.js';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { FAKE_STORE, formatFakeReceipt, parseFakeReceipt } from '../fakeReceipt.js';
-import { millisecondsInDay } from 'date-fns/constants';
 
 const PERIOD_MS_BY_PRODUCT_ID = new Map([
   [PRODUCT_IDS.monthly, 30 * millisecondsInDay],

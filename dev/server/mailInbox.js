@@ -1,7 +1,8 @@
 import { once } from 'node:events';
+
+import { ONE_TIME_CODE_LENGTH } from '@leeway/domain';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
-import { ONE_TIME_CODE_LENGTH } from '@leeway/domain';
 
 const CODE_PATTERN = new RegExp(`\\b\\d{${ONE_TIME_CODE_LENGTH}}\\b`);
 

@@ -1,14 +1,16 @@
 import { parseArgs } from 'node:util';
+
 import { publishStarterLibrary } from '@leeway/content';
 import { runCommand } from '@leeway/server/src/commands/runCommand.js';
 import { createStoreVerifiers } from '@leeway/server/src/entitlement/storeVerifiers.js';
+
 import { createDatabaseIfMissing, getDevDatabaseUrl } from './databases.js';
 import { runMetro } from './metro.js';
 import { getLanHost, readFreePort } from './network.js';
+import { APP_DIRECTORY, DEV_DIRECTORY, MEDIA_DIRECTORY } from './paths.js';
 import { startDevServer } from './startDevServer.js';
 import { printMessage, printQrCode, printTestLogins } from './terminalOutput.js';
 import { seedTestLogins } from './testLogins.js';
-import { APP_DIRECTORY, DEV_DIRECTORY, MEDIA_DIRECTORY } from './paths.js';
 
 const DEFAULT_API_PORT = 4000;
 const DEFAULT_METRO_PORT = 8081;

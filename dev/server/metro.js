@@ -1,6 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+
 import { CommandError } from '@leeway/server/src/commands/runCommand.js';
+
 import { EXPO_CLI_PATH } from './paths.js';
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];

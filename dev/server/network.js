@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { networkInterfaces } from 'node:os';
+
 import { CommandError } from '@leeway/server/src/commands/runCommand.js';
 import { portSchema } from '@leeway/server/src/settings.js';
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+
 import { addDaysToDate, getLocalDate, TECHNIQUES } from '@leeway/domain';
 
 // One digit per day, oldest first and ending yesterday. "-" is a day without the app.

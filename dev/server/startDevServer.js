@@ -7,9 +7,10 @@ import { createLogger } from '@leeway/server/src/logger.js';
 import { createMailer } from '@leeway/server/src/mail/createMailer.js';
 import cors from 'cors';
 import express from 'express';
+
+import { FAKE_STORE } from '../fakeReceipt.js';
 import { createFakeStoreVerifier } from './fakeStoreVerifier.js';
 import { startMailInbox } from './mailInbox.js';
-import { FAKE_STORE } from '../fakeReceipt.js';
 
 export const DEV_SIGNING_SECRET = 'signing-secret-for-development-only';
 

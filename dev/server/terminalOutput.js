@@ -1,4 +1,5 @@
 import qrcode from 'qrcode-terminal';
+
 import { TEST_LOGINS } from './testLogins.js';
 
 const DEVELOPMENT_BUILD_URL = 'exp+leeway://expo-development-client/';

@@ -11,6 +11,7 @@ import {
 } from '@leeway/server/src/profile/queries.js';
 import { upsertSeriesProgress } from '@leeway/server/src/seriesProgress/queries.js';
 import { upsertSession } from '@leeway/server/src/sessions/queries.js';
+
 import { grantFakeSubscription } from './fakeStoreVerifier.js';
 import { buildSampleHistory } from './sampleHistory.js';
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+
 import { buildHealthDays } from './buildHealthDays.js';
 import { listDayBounds } from './dayBounds.js';
 import { replaceHealthDayRange } from './healthDayRange.js';

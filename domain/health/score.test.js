@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+
 import fc from 'fast-check';
+
+import { buildHealthDaysUntil } from '../tests/builders.js';
 import { computeScoreDay, computeScoreDays } from './score.js';
 import { getScoreCardState, summarizeLatestScore } from './scoreSummary.js';
-import { buildHealthDaysUntil } from '../tests/builders.js';
 
 const TODAY = '2026-05-12';
 

@@ -1,4 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
+
 import { computeSum, groupByProperty } from '../history/aggregation.js';
 import { getLocalDate } from '../time/localTime.js';
 

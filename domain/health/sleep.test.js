@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+
 import fc from 'fast-check';
+
 import { summarizeSleep } from './sleep.js';
 
 const TIMEZONE = 'Europe/Berlin';

@@ -1,4 +1,5 @@
 import { daysInWeek } from 'date-fns/constants';
+
 import { addDaysToDate } from '../time/localTime.js';
 import { computeSum } from './aggregation.js';
 import { groupByLocalDate, listDatesBetween } from './dateRange.js';

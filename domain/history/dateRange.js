@@ -1,4 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
+
 import { addDaysToDate } from '../time/localTime.js';
 import { groupByProperty } from './aggregation.js';
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+
 import { getBreathingStep, getBreathStartSec } from './breathingTimeline.js';
 
 for (const [elapsedSec, expected] of [

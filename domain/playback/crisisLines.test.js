@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+
 import { getCrisisLine } from './crisisLines.js';
 
 test('a listed region has a name, a number and a tel URL of digits', () => {

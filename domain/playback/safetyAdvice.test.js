@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+
 import { getSafetyAdvice } from './safetyAdvice.js';
 
 test('a stress class has only the general caution', () => {

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+
 import fc from 'fast-check';
+
 import {
   getWatchedSec,
   INITIAL_WATCH_PROGRESS,

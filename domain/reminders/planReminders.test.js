@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import fc from 'fast-check';
 
 import { DEFAULT_REMINDERS } from '../profile/defaultReminders.js';
+import { buildRankingInput, buildStressClass } from '../tests/builders.js';
 import { getElapsedReminders, planReminders } from './planReminders.js';
 import { getReminderId } from './slots.js';
-import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
-import { buildRankingInput, buildStressClass } from '../tests/builders.js';
 
 function createPlan({ now, timezone = 'Europe/London', reminders, previousPlan = [], ...input }) {
   return planReminders(

@@ -1,7 +1,7 @@
 export { orderByRelevance } from './orderByRelevance.js';
 export {
-  EMPTY_SEARCH_CRITERIA,
   buildSearchIndex,
+  EMPTY_SEARCH_CRITERIA,
   hasSearchCriteria,
   isLabelSuggested,
   searchClasses,

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import {
-  EMPTY_SEARCH_CRITERIA,
   buildSearchIndex,
+  EMPTY_SEARCH_CRITERIA,
   hasSearchCriteria,
   isLabelSuggested,
   searchClasses,

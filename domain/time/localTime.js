@@ -1,8 +1,8 @@
-import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
-import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { addMinutes } from 'date-fns/addMinutes';
 import { millisecondsInDay, minutesInHour } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
 /** Returns the calendar date (YYYY-MM-DD) of instant in the IANA timezone. */
 export function getLocalDate(instant, timezone) {

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+
 import { CommandError } from '@leeway/server/src/commands/runCommand.js';
 import { chromium } from 'playwright-core';
 

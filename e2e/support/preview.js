@@ -1,9 +1,10 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
+
+import { DEV_DIRECTORY, EXPO_CLI_PATH } from '@leeway/dev/server/paths.js';
 import { startHttpServer } from '@leeway/server/src/http/startHttpServer.js';
 import compression from 'compression';
 import express from 'express';
-import { DEV_DIRECTORY, EXPO_CLI_PATH } from '@leeway/dev/server/paths.js';
 
 /** Writes the minified browser build of the dev entry to outputDirectory. */
 export async function exportPreview(outputDirectory) {

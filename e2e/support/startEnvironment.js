@@ -1,10 +1,12 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+
 import { publishStarterLibrary } from '@leeway/content';
 import { createTemporaryDatabase } from '@leeway/dev/server/databases.js';
 import { startDevServer } from '@leeway/dev/server/startDevServer.js';
 import { seedTestLogins } from '@leeway/dev/server/testLogins.js';
+
 import { launchChromium } from './chromium.js';
 import { exportPreview, servePreview } from './preview.js';
 

@@ -1,5 +1,6 @@
 import express from 'express';
 import helmet from 'helmet';
+
 import { createAccountRouter } from './account/routes.js';
 import { createAuthentication } from './auth/authentication.js';
 import { createOneTimeCodes } from './auth/oneTimeCodes.js';

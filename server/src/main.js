@@ -1,4 +1,5 @@
 import { statSync } from 'node:fs';
+
 import { startPurging } from './auth/purgeExpiredRows.js';
 import { systemClock } from './clock.js';
 import { CommandError, runCommand } from './commands/runCommand.js';

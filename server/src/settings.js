@@ -1,5 +1,7 @@
 import path from 'node:path';
+
 import { z } from 'zod';
+
 import { CommandError } from './commands/runCommand.js';
 
 const MIN_SIGNING_SECRET_LENGTH = 32;

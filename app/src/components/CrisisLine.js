@@ -3,11 +3,11 @@ import { useLocales } from 'expo-localization';
 import Phone from 'lucide-react-native/icons/phone';
 import { Linking } from 'react-native';
 
+import { showInfoToast } from '../adapters/toast';
 import { createStylesHook } from '../theme/createStylesHook';
 import { useTheme } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
-import { showInfoToast } from '../adapters/toast';
 
 const DIRECTORY_LINK = {
   url: HELPLINE_DIRECTORY_URL,

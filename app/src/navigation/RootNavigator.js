@@ -1,12 +1,12 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { useReducedMotion } from '../theme/useReducedMotion';
 import { useTheme } from '../theme/useTheme';
 import { PUBLIC_SCREENS, SCREENS_BY_STAGE } from './screens';
 import { selectNavigationStage } from './selectNavigationStage';
-import { useState } from 'react';
 
 const Stack = createNativeStackNavigator();
 

@@ -1,12 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
+import { syncWithServer } from '../../src/store/sync/thunks';
 import { getStore, launchApp, pressButton, pressControl } from '../support/app';
 import { createMember } from '../support/members';
 import { interceptRequests, throwNetworkFailure } from '../support/network';
 import { signInThroughScreens } from '../support/signInFlow';
 import { TEST_CATALOG } from '../support/testCatalog';
-import { syncWithServer } from '../../src/store/sync/thunks';
 
 async function openOnboarding() {
   const member = await createMember({ profile: null });

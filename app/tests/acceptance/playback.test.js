@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { fetchSyncedData, PROMPT_QUESTION } from '../player/playerSupport';
 import { launchSignedInApp, pressButton } from '../support/app';
-import { playClassFor } from '../support/playback';
-import { buildFocusProgress } from '../support/members';
 import { openClassFromExplore } from '../support/explore';
+import { buildFocusProgress } from '../support/members';
+import { playClassFor } from '../support/playback';
 
 test('Acceptance check 3, Session completion: 25 s of 30 s saves completed = true and prompts', async () => {
   const { member } = await launchSignedInApp({ isSubscriber: true });

@@ -1,6 +1,6 @@
+import { buildCheckIn } from '@leeway/server/tests/support/builders';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildCheckIn } from '@leeway/server/tests/support/builders';
 
 import { selectCheckIns } from '../../src/store/checkIns/selectors';
 import { waitForScheduledCount } from '../reminders/pushSupport';

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { launchSignedInApp, openTab, pressButton } from '../support/app';
+import { searchExplore } from '../support/explore';
 import { fetchFromServer } from '../support/network';
 import { leavePlayer, loadClassVideo, playClassFor } from '../support/playback';
-import { searchExplore } from '../support/explore';
 
 test('Acceptance check 2, Locked class: the Paywall opens, and the class plays after a purchase', async () => {
   await launchSignedInApp();

@@ -10,9 +10,9 @@ import {
   pressButton,
   pressControl,
 } from '../support/app';
+import { setStandardTextSize } from '../support/device';
 import { createEmail } from '../support/members';
 import { enterCode, openCodeEntry } from '../support/signInFlow';
-import { setStandardTextSize } from '../support/device';
 
 const TODAY = '2026-01-05';
 const PARAMS_BY_ROUTE_NAME = {

@@ -1,5 +1,6 @@
 import { buildSession } from '@leeway/server/tests/support/builders';
 import { act, screen } from '@testing-library/react-native';
+import { millisecondsInHour } from 'date-fns/constants';
 
 import { signOut } from '../../src/store/account/thunks';
 import { toggleFavourite } from '../../src/store/favourites/thunks';
@@ -20,7 +21,6 @@ import {
   submitEmail,
 } from '../support/signInFlow';
 import { waitForSync } from '../support/store';
-import { millisecondsInHour } from 'date-fns/constants';
 
 const ONBOARDING_TITLE = 'What can we help with?';
 

@@ -1,7 +1,7 @@
 import { createFakeHealth } from '@leeway/dev/fakeHealth';
+import { buildHealthDaysUntil } from '@leeway/domain/tests/builders';
 
 import { launchSignedInApp } from '../support/app';
-import { buildHealthDaysUntil } from '@leeway/domain/tests/builders';
 
 /** A Tuesday. */
 export const TODAY = '2026-05-12';

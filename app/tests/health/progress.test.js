@@ -9,8 +9,8 @@ import { explainSubscores } from '../../src/screens/progress/subscoreExplanation
 import { getStore, openTab, pressButton, pressControl } from '../support/app';
 import { returnToApp, setAirplaneMode } from '../support/device';
 import { interceptRequests, throwNetworkFailure } from '../support/network';
-import { buildHealthHistory, launchWithHealth, TODAY } from './launchWithHealth';
 import { playClassThroughStore } from '../support/store';
+import { buildHealthHistory, launchWithHealth, TODAY } from './launchWithHealth';
 
 function buildSessionOn(localDate, overrides) {
   return buildSession({

@@ -3,11 +3,11 @@ import { act, screen } from '@testing-library/react-native';
 
 import { launchApp, pressButton, pressControl } from '../support/app';
 import { setAppState } from '../support/device';
+import { buildFocusProgress } from '../support/members';
 import { interceptRequests, setServerReachable, throwNetworkFailure } from '../support/network';
 import { leavePlayer, loadClassVideo, playClassFor } from '../support/playback';
 import { terminateApp } from '../support/process';
 import { fetchSyncedData, launchPlayer, PROMPT_QUESTION, scrubTo } from './playerSupport';
-import { buildFocusProgress } from '../support/members';
 
 describe('the Session', () => {
   test('is not completed after scrubbing straight to 29 s of 30 s', async () => {

@@ -2,6 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import * as native from './nativeNotifications';
+// eslint-disable-next-line import/order -- expo-notifications reads its native modules at import.
 import { createPush } from '../../src/adapters/push/createPush';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));

@@ -1,5 +1,6 @@
 import { createFakePush } from '@leeway/dev/fakePush';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 import { Linking } from 'react-native';
 
 import { launchSettings } from '../settings/settingsSupport';
@@ -14,7 +15,6 @@ import { returnToApp } from '../support/device';
 import { setRegionSettings } from '../support/mocks/expoLocalization';
 import { terminateApp } from '../support/process';
 import { waitForNextReminder, waitForScheduledCount } from './pushSupport';
-import { millisecondsInDay } from 'date-fns/constants';
 
 const CARD_TITLE = 'Want a gentle nudge?';
 

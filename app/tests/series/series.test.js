@@ -4,10 +4,10 @@ import { millisecondsInHour } from 'date-fns/constants';
 
 import { launchSignedInApp, openTab, pressButton, relaunchApp } from '../support/app';
 import { returnToApp, setAirplaneMode } from '../support/device';
+import { openClassFromExplore } from '../support/explore';
+import { buildFocusProgress } from '../support/members';
 import { interceptRequests } from '../support/network';
 import { leavePlayer, loadClassVideo, playClassFor } from '../support/playback';
-import { buildFocusProgress } from '../support/members';
-import { openClassFromExplore } from '../support/explore';
 
 function launchSubscriber(...seriesProgress) {
   return launchSignedInApp({ isSubscriber: true, seriesProgress });

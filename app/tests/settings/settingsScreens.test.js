@@ -6,8 +6,8 @@ import { waitForScheduledCount } from '../reminders/pushSupport';
 import { getStore, pressButton, pressControl } from '../support/app';
 import { setAirplaneMode } from '../support/device';
 import { failRequests, setServerReachable } from '../support/network';
-import { findWelcomeButton, launchSettings, typeDeletionConfirmation } from './settingsSupport';
 import { checkInThroughStore } from '../support/store';
+import { findWelcomeButton, launchSettings, typeDeletionConfirmation } from './settingsSupport';
 
 describe('Settings', () => {
   test('the signed-in address is shown', async () => {

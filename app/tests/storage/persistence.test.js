@@ -11,6 +11,7 @@ import { openStore } from '../../src/store/openStore';
 import { sessionsSlice } from '../../src/store/sessions/slice';
 import { pressButton, renderApp } from '../support/app';
 import { terminateApp } from '../support/process';
+import { ANDROID_MAX_ROW_BYTES, copyStoredRows } from '../support/storage';
 import {
   checkInThroughStore,
   flushStorage,
@@ -19,7 +20,6 @@ import {
   waitForEmptyQueue,
   waitForSync,
 } from '../support/store';
-import { ANDROID_MAX_ROW_BYTES, copyStoredRows } from '../support/storage';
 
 const ANDROID_MAX_DATABASE_BYTES = 50_000_000;
 

@@ -2,12 +2,12 @@ import { cleanup, fireEvent, render, screen, waitFor } from '@testing-library/re
 import { Provider } from 'react-redux';
 
 import { App } from '../../src/App';
+import { HomeScreen } from '../../src/screens/home/HomeScreen';
 import { selectHasEntitlement } from '../../src/store/entitlement/selectors';
 import { setAppState } from './device';
 import { registerProcess, terminateApp } from './process';
 import { createServices } from './services';
 import { flushStorage, launchSignedInStore, waitForState, waitForSync } from './store';
-import { HomeScreen } from '../../src/screens/home/HomeScreen';
 
 export function getStore() {
   return screen.UNSAFE_getByType(Provider).props.store;

@@ -1,4 +1,5 @@
 import { signIn } from '../../src/store/account/thunks';
+import { submitCheckIn } from '../../src/store/checkIns/thunks';
 import { openStore } from '../../src/store/openStore';
 import { createSession, saveSession } from '../../src/store/sessions/thunks';
 import { selectIsSyncPending } from '../../src/store/sync/selectors';
@@ -6,7 +7,6 @@ import { selectQueuedWriteCount } from '../../src/store/syncQueue/selectors';
 import { createMember, requestSignInCode } from './members';
 import { registerProcess } from './process';
 import { createServices } from './services';
-import { submitCheckIn } from '../../src/store/checkIns/thunks';
 
 export function waitForState(store, isExpectedState) {
   return new Promise((resolve) => {

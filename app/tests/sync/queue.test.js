@@ -16,6 +16,7 @@ import {
   timeOutRequest,
 } from '../support/network';
 import { terminateApp } from '../support/process';
+import { copyStoredRows } from '../support/storage';
 import {
   checkInThroughStore,
   launchSignedInStore,
@@ -25,7 +26,6 @@ import {
   waitForEmptyQueue,
   waitForSync,
 } from '../support/store';
-import { copyStoredRows } from '../support/storage';
 
 test('a write is on disk before its request is sent', async () => {
   const { store } = await launchSignedInStore();

@@ -1,5 +1,5 @@
 import { getOffsetFromWrist } from '../coach/armKinematics.js';
-import { INDEX_FINGER, getDigits } from '../coach/hand.js';
+import { getDigits, INDEX_FINGER } from '../coach/hand.js';
 import { interpolatePoint } from '../drawing/interpolation.js';
 
 const TRACED_HAND = {

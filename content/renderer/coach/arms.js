@@ -6,7 +6,7 @@ import { drawCup } from './cup.js';
 import { getSkinShade } from './face.js';
 import { drawHand, getHandScaleX, getSegmentEnd } from './hand.js';
 import { drawAttentionGlow, drawLimbGlow } from './highlights.js';
-import { SHOULDER_RADIUS, getShoulderJoint } from './torso.js';
+import { getShoulderJoint, SHOULDER_RADIUS } from './torso.js';
 
 const ELBOW_RADIUS = 25;
 const WRIST_RADIUS = 14;

@@ -3,7 +3,7 @@ import { drawArms } from './arms.js';
 import { drawBackHair, drawHead, drawInHeadSpace } from './head.js';
 import { drawAttentionGlow, drawSoundWaves } from './highlights.js';
 import { drawCrossedLegs, drawSeatedShins, drawSeatedThighs } from './legs.js';
-import { HIP_Y, drawTorso } from './torso.js';
+import { drawTorso, HIP_Y } from './torso.js';
 
 function drawLeaning(context, pose, draw) {
   drawTransformed(context, { y: HIP_Y, rotation: pose.lean }, () =>

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+
 import { interpolateNumber } from './interpolation.js';
 
 /** Returns a generator whose sequence depends only on seed, so that renders are reproducible. */

@@ -1,4 +1,5 @@
 import { Path2D } from '@napi-rs/canvas';
+
 import { addOpacity } from './color.js';
 import { toRadians } from './interpolation.js';
 

@@ -3,7 +3,7 @@ import { createVerticalGradient, drawTransformed, fillPath } from '../drawing/sh
 import { drawBalloon, drawCottage, drawTent, drawWindmill } from './landmarks.js';
 import { getTerrainColor } from './palettes.js';
 import { drawBroadleafTree, drawCactus, drawFlower, drawFrond, drawPine } from './plants.js';
-import { LANDSCAPE_SIZE, drawHill, drawMountain } from './terrain.js';
+import { drawHill, drawMountain, LANDSCAPE_SIZE } from './terrain.js';
 
 // A motif draws everything but the sky. Its scenery parameter is { palette, random, light }.
 // The sun or moon (light) is in the right half, so tall subjects stand in the left half.

@@ -6,7 +6,7 @@ import { drawCloud } from '../scenery/sky.js';
 import { drawLandscape, drawSky } from './background.js';
 import { drawHalo } from './halo.js';
 import { CENTER_X, FRAME, TEXT_AREA } from './layout.js';
-import { TEXT_STYLES, drawCenteredText, drawStepField, splitIntoLines } from './text.js';
+import { drawCenteredText, drawStepField, splitIntoLines, TEXT_STYLES } from './text.js';
 
 const CARD_HEIGHT = 172;
 const CARD = { ...TEXT_AREA, y: 646, height: CARD_HEIGHT, radius: 30 };

@@ -1,5 +1,7 @@
 import { createRequire } from 'node:module';
+
 import { GlobalFonts } from '@napi-rs/canvas';
+
 import { easeInOut } from '../drawing/interpolation.js';
 import { drawTransformed } from '../drawing/shapes.js';
 import { CENTER_X, TEXT_AREA } from './layout.js';

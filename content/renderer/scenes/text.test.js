@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+
 import { createCanvas } from '@napi-rs/canvas';
+
 import { EXERCISES } from '../../library/exercises/index.js';
 import { getContrastRatio } from '../drawing/color.js';
 import { createRandom } from '../drawing/random.js';
@@ -8,7 +10,7 @@ import { DAY_PALETTES, NIGHT_PALETTES } from '../scenery/palettes.js';
 import { drawSky, getTextColor } from './background.js';
 import { FRAME, TEXT_AREA } from './layout.js';
 import { CARD_TEXT_LAYOUT } from './promptScene.js';
-import { TEXT_STYLES, measureTextWidth, splitIntoLines } from './text.js';
+import { measureTextWidth, splitIntoLines, TEXT_STYLES } from './text.js';
 
 const STEPS = EXERCISES.flatMap(({ steps }) => steps);
 const context = createCanvas(1, FRAME.height).getContext('2d');

@@ -1,4 +1,5 @@
 import { createCanvas } from '@napi-rs/canvas';
+
 import { mixColors } from '../drawing/color.js';
 import { drawTransformed, fillPath, strokePath } from '../drawing/shapes.js';
 

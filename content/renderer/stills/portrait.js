@@ -1,4 +1,5 @@
 import { createCanvas } from '@napi-rs/canvas';
+
 import { drawUpperBody } from '../coach/drawCoach.js';
 import { NEUTRAL_POSES } from '../coach/neutralPose.js';
 import { addOpacity } from '../drawing/color.js';

@@ -1,5 +1,6 @@
 import { createCanvas } from '@napi-rs/canvas';
-import { THUMBNAIL_COUNTS, formatThumbnailName } from '../../library/thumbnails.js';
+
+import { formatThumbnailName, THUMBNAIL_COUNTS } from '../../library/thumbnails.js';
 import { addOpacity } from '../drawing/color.js';
 import { createRandom } from '../drawing/random.js';
 import { createVerticalGradient, fillRectangle } from '../drawing/shapes.js';

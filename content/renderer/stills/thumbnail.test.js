@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+
 import { listThumbnails, renderThumbnail } from './thumbnail.js';
 
 test('no two thumbnails share both a motif and a palette', () => {

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
+
 import { FRAME } from '../scenes/layout.js';
 import { createFrameRenderer } from './frameRenderer.js';
 import { SAMPLE_RATE, synthesizeSoundtrack } from './soundtrack.js';

@@ -1,4 +1,5 @@
 import { createCanvas } from '@napi-rs/canvas';
+
 import { getPose } from '../animation/poses.js';
 import { getPlayhead } from '../animation/timeline.js';
 import { getTextColor } from '../scenes/background.js';

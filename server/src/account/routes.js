@@ -1,5 +1,6 @@
 import compression from 'compression';
 import { Router } from 'express';
+
 import { runInTransaction } from '../database/transaction.js';
 import { deleteAccount } from './deleteAccount.js';
 import { exportAccount } from './exportAccount.js';

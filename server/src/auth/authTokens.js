@@ -1,11 +1,13 @@
 import { hash, randomBytes } from 'node:crypto';
+
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+
 import {
   deleteAuthToken,
   findAuthToken,
   insertAuthToken,
   updateAuthTokenLastUse,
 } from './queries.js';
-import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 const TOKEN_BYTE_COUNT = 32;
 

@@ -1,4 +1,5 @@
 import { isIPv6 } from 'node:net';
+
 import ipaddr from 'ipaddr.js';
 
 const IPV6_PREFIX_GROUP_COUNT = 4;

@@ -1,7 +1,8 @@
+import { secondsInHour } from 'date-fns/constants';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+
 import { ApiError } from '../http/errors.js';
 import { computeKeyedHash } from './keyedHash.js';
-import { secondsInHour } from 'date-fns/constants';
 
 /** Returns a limit of maxCount uses per subject and window. Its rows hold only keyed hashes. */
 export function createRateLimit({ database, signingSecret }, { name, maxCount, windowHours }) {

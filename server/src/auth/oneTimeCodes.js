@@ -1,4 +1,8 @@
 import { randomInt } from 'node:crypto';
+
+import { ONE_TIME_CODE_LENGTH, ONE_TIME_CODE_LIFETIME_MIN } from '@leeway/domain';
+import { addMinutes } from 'date-fns/addMinutes';
+
 import { runInTransaction } from '../database/transaction.js';
 import { ApiError } from '../http/errors.js';
 import { getClientNetwork } from './clientNetwork.js';
@@ -6,8 +10,6 @@ import { buildCodeMessage } from './codeMessages.js';
 import { createRateLimit } from './createRateLimit.js';
 import { computeKeyedHash, hashEmail } from './keyedHash.js';
 import { deleteCode, recordCodeAttempt, replaceCode } from './queries.js';
-import { ONE_TIME_CODE_LENGTH, ONE_TIME_CODE_LIFETIME_MIN } from '@leeway/domain';
-import { addMinutes } from 'date-fns/addMinutes';
 
 const MAX_ATTEMPT_COUNT = 5;
 

@@ -1,5 +1,6 @@
-import { AUTH_TOKEN_IDLE_TIMEOUT_MS } from './authTokens.js';
 import { millisecondsInHour } from 'date-fns/constants';
+
+import { AUTH_TOKEN_IDLE_TIMEOUT_MS } from './authTokens.js';
 
 const PURGE_INTERVAL_MS = millisecondsInHour;
 

@@ -1,4 +1,5 @@
 import { Router } from 'express';
+
 import { findOrCreateAccount } from '../account/queries.js';
 import { insertEmptyProfile } from '../profile/queries.js';
 import { createAuthentication, getBearerToken } from './authentication.js';

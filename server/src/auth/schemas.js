@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { ONE_TIME_CODE_LENGTH } from '@leeway/domain';
+import { z } from 'zod';
 
 const MAX_EMAIL_LENGTH = 254;
 const CODE_PATTERN = new RegExp(`^\\d{${ONE_TIME_CODE_LENGTH}}$`);

@@ -1,5 +1,6 @@
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
+
 import { runInSnapshot } from '../database/transaction.js';
 import { getCatalogUpdatedAt, hasCatalogPublish, listCatalogRecords } from './queries.js';
 

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+
 import { CommandError } from '../commands/runCommand.js';
 import { runInTransaction } from '../database/transaction.js';
 import { lockCatalog, writeCatalogRecords } from './publishQueries.js';

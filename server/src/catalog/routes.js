@@ -1,6 +1,8 @@
 import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
+
 import { Router } from 'express';
+
 import { createCatalogCache } from './catalogCache.js';
 import { getCatalogUpdatedAt } from './queries.js';
 import { catalogQuerySchema } from './schemas.js';

@@ -6,6 +6,7 @@ import {
   TECHNIQUES,
 } from '@leeway/domain';
 import { z } from 'zod';
+
 import {
   catalogIdSchema,
   causesSchema,

@@ -1,4 +1,5 @@
 import { MAX_CLASS_COUNT } from '@leeway/domain';
+
 import { RECORD_KINDS, RECORD_SCHEMAS } from './schemas.js';
 
 function parseRecords(kind, inputRecords) {

@@ -1,5 +1,6 @@
 import compression from 'compression';
 import { Router } from 'express';
+
 import { createPageHandler } from '../sync/paging.js';
 import { countCheckIns, listCheckIns, upsertCheckIn } from './queries.js';
 import { checkInSchema } from './schemas.js';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { dateSchema, instantSchema, ratingSchema, recordIdSchema } from '../fieldSchemas.js';
 
 export const checkInSchema = z.object({

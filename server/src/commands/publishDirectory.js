@@ -1,6 +1,8 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+
 import cliProgress from 'cli-progress';
+
 import { createDatabase } from '../database/createDatabase.js';
 import { formatChangeCounts, listChangeLines } from '../publishing/formatChanges.js';
 import { publishDirectory } from '../publishing/publishDirectory.js';

@@ -1,4 +1,5 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
+
 import { millisecondsInHour } from 'date-fns/constants';
 
 const MAX_LIFETIME_MS = 12 * millisecondsInHour;

@@ -1,3 +1,5 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
 import {
   deleteSubscription,
   listSubscriptions,
@@ -5,7 +7,6 @@ import {
   upsertSubscription,
 } from './queries.js';
 import { InvalidReceiptError, StoreUnavailableError } from './storeErrors.js';
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 const RECHECK_INTERVAL_MS = millisecondsInDay;
 const RECHECK_RETRY_DELAY_MS = 5 * millisecondsInMinute;

@@ -1,4 +1,5 @@
 import { Router } from 'express';
+
 import { deleteFavourite, listFavourites, upsertFavourite } from './queries.js';
 import { favouriteKeySchema, favouriteSchema } from './schemas.js';
 

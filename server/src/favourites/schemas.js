@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { catalogIdSchema, instantSchema } from '../fieldSchemas.js';
 
 export const favouriteKeySchema = z.object({ classId: catalogIdSchema });

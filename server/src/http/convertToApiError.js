@@ -1,4 +1,5 @@
 import { ZodError } from 'zod';
+
 import { getViolatedForeignKeyColumn, isDatabaseUnavailable } from '../database/databaseErrors.js';
 import { ApiError, createInputError } from './errors.js';
 

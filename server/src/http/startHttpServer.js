@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+
 import { CommandError } from '../commands/runCommand.js';
 
 // Above the 60 s that proxies commonly keep an idle connection, so they never reuse a closed one.

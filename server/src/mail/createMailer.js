@@ -1,4 +1,5 @@
 import nodemailer from 'nodemailer';
+
 import { ApiError, createInputError } from '../http/errors.js';
 
 // A member is waiting on the sign-in screen. nodemailer's defaults run to minutes.

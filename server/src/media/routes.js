@@ -1,4 +1,5 @@
 import { Router } from 'express';
+
 import { isMediaTokenValid } from '../entitlement/mediaToken.js';
 import { ApiError } from '../http/errors.js';
 import { getMediaKind } from './fileNames.js';

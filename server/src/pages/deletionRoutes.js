@@ -1,9 +1,10 @@
+import { ONE_TIME_CODE_LENGTH } from '@leeway/domain';
 import { Router, urlencoded } from 'express';
+
 import { deleteAccount } from '../account/deleteAccount.js';
 import { codeRequestSchema, codeVerificationSchema } from '../auth/schemas.js';
 import { createErrorHandler } from '../http/errorHandler.js';
 import { renderPage } from './renderPage.js';
-import { ONE_TIME_CODE_LENGTH } from '@leeway/domain';
 
 const PURPOSE = 'deleteAccount';
 const MAX_FORM_SIZE = '2kb';

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+
 import { DOCUMENT_TITLES } from '@leeway/domain';
 import Mustache from 'mustache';
 

@@ -1,5 +1,6 @@
 import { buildDocument, DOCUMENT_IDS } from '@leeway/domain';
 import { Router } from 'express';
+
 import { createDeletionPageRouter } from './deletionRoutes.js';
 import { renderPage } from './renderPage.js';
 

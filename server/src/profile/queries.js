@@ -1,4 +1,5 @@
 import { DEFAULT_REMINDERS } from '@leeway/domain';
+
 import { ApiError } from '../http/errors.js';
 
 /** Creates the Profile of an account that has none. */

@@ -1,4 +1,5 @@
 import { Router } from 'express';
+
 import { getProfile, updateProfile } from './queries.js';
 import { profileSchema } from './schemas.js';
 

@@ -8,7 +8,7 @@ import {
 } from './catalogRecords.js';
 import { createMediaPlanner } from './media/createMediaPlanner.js';
 import { storeConversion } from './media/storeConversion.js';
-import { DirectoryValidationError, collectProblem } from './problems.js';
+import { collectProblem, DirectoryValidationError } from './problems.js';
 import { createFileFinder } from './sourceFiles.js';
 import { UNCHECKED_REFERENCE_ID } from './spreadsheets/createReferenceIndex.js';
 import { readSpreadsheets } from './spreadsheets/readSpreadsheets.js';

@@ -1,5 +1,6 @@
-import { readFile, readdir, stat } from 'node:fs/promises';
+import { readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
+
 import { CommandError } from '../commands/runCommand.js';
 import { InputError } from './problems.js';
 

@@ -1,4 +1,5 @@
 import { Router } from 'express';
+
 import { listSeriesProgress } from './queries.js';
 import { saveSeriesProgress } from './saveSeriesProgress.js';
 import { seriesProgressSchema } from './schemas.js';

@@ -1,4 +1,5 @@
 import { mergeSeriesProgress } from '@leeway/domain';
+
 import { lockAccount } from '../account/queries.js';
 import { findSeriesDayCount } from '../catalog/queries.js';
 import { runInTransaction } from '../database/transaction.js';

@@ -1,5 +1,6 @@
 import { MAX_SERIES_DAY_COUNT } from '@leeway/domain';
 import { z } from 'zod';
+
 import { catalogIdSchema, dateSchema, instantSchema } from '../fieldSchemas.js';
 
 export const seriesProgressSchema = z.object({

@@ -1,5 +1,6 @@
 import compression from 'compression';
 import { Router } from 'express';
+
 import { createPageHandler } from '../sync/paging.js';
 import { countSessions, listSessions, upsertSession } from './queries.js';
 import { sessionSchema } from './schemas.js';

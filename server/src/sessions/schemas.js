@@ -1,5 +1,6 @@
 import { MAX_CLASS_DURATION_SEC } from '@leeway/domain';
 import { z } from 'zod';
+
 import {
   catalogIdSchema,
   dateSchema,

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
+
 import { grantFakeSubscription } from '../../../dev/server/fakeStoreVerifier.js';
 import { deleteAccount } from '../../src/account/deleteAccount.js';
 import { exportAccount } from '../../src/account/exportAccount.js';

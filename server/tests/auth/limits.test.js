@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
+
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { getClientNetwork } from '../../src/auth/clientNetwork.js';
 import { countParallelStatuses } from '../support/parallelRequests.js';
 import {
@@ -8,7 +11,6 @@ import {
   createWrongCode,
   startTestServer,
 } from '../support/testServer.js';
-import { millisecondsInHour } from 'date-fns/constants';
 
 const server = await startTestServer();
 const secondServer = await startTestServer({ databaseUrl: server.databaseUrl });

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
+
+import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
+
 import { purgeExpiredRows } from '../../src/auth/purgeExpiredRows.js';
 import { createUniqueEmail, startTestServer } from '../support/testServer.js';
-import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 
 const server = await startTestServer();
 after(server.stop);

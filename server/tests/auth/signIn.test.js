@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
 import { after, describe, test } from 'node:test';
+
 import { buildCheckIn } from '../support/builders.js';
 import { listTablesContaining } from '../support/databaseDump.js';
 import { createUniqueEmail, createWrongCode, startTestServer } from '../support/testServer.js';

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
+
 import { CatalogValidationError, publishCatalog } from '../../src/catalog/publishCatalog.js';
 import { listCatalogRecords } from '../../src/catalog/queries.js';
 import { buildCatalog, buildClass, buildClasses, buildSeries } from '../support/builders.js';

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
+
 import { publishCatalog } from '../../src/catalog/publishCatalog.js';
 import { runInTransaction } from '../../src/database/transaction.js';
 import { buildCatalog, buildClass, buildSeries } from '../support/builders.js';

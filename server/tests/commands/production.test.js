@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { tmpdir } from 'node:os';
 import { after, describe, test } from 'node:test';
+
 import { createTemporaryDatabase } from '../../../dev/server/databases.js';
 import { startMailInbox } from '../../../dev/server/mailInbox.js';
 import { lockAccount } from '../../src/account/queries.js';

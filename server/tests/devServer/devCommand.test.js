@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { after, test } from 'node:test';
+
 import pg from 'pg';
+
 import { describeFailure } from '../../src/commands/runCommand.js';
 import { runScript } from '../support/processes.js';
 

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+
 import { getMoodChangeByTechnique, TECHNIQUES } from '@leeway/domain';
+
 import { seedTestLogins, TEST_LOGINS } from '../../../dev/server/testLogins.js';
 import { publishCatalog } from '../../src/catalog/publishCatalog.js';
 import { buildCatalog, buildClasses } from '../support/builders.js';

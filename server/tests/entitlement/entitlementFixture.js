@@ -1,10 +1,11 @@
 import { after, afterEach } from 'node:test';
 
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { createTestClock } from '../support/testClock.js';
 import { startTestServer } from '../support/testServer.js';
 import { startAppStoreMock } from './appStoreMock.js';
 import { startGooglePlayMock } from './googlePlayMock.js';
-import { millisecondsInDay } from 'date-fns/constants';
 
 /** Starts a server whose verifiers call loopback mocks, and stops them all after the test file. */
 export async function startEntitlementFixture() {

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 
-import express from 'express';
 import { millisecondsInDay } from 'date-fns/constants';
+import express from 'express';
 
 export const SUBSCRIPTION_PERIOD_MS = 30 * millisecondsInDay;
 

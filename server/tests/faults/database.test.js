@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
+
 import { lockAccount } from '../../src/account/queries.js';
 import { publishCatalog } from '../../src/catalog/publishCatalog.js';
 import { createDatabase } from '../../src/database/createDatabase.js';

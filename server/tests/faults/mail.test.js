@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
+
 import { startMailInbox } from '../../../dev/server/mailInbox.js';
 import { createMailer } from '../../src/mail/createMailer.js';
 import { countParallelStatuses } from '../support/parallelRequests.js';
 import { startTcpProxy } from '../support/tcpProxy.js';
-import { createTestClient, createUniqueEmail, startTestServer } from '../support/testServer.js';
 import { createTestLogger } from '../support/testLogger.js';
+import { createTestClient, createUniqueEmail, startTestServer } from '../support/testServer.js';
 
 const REPLY_CODES_BY_RECIPIENT = { 'unknown@example.com': 550, 'deferred@example.com': 451 };
 

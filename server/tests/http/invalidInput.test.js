@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after, describe, test } from 'node:test';
+
 import fc from 'fast-check';
+
 import { publishCatalog } from '../../src/catalog/publishCatalog.js';
 import {
   buildCatalog,

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+
 import { grantFakeSubscription } from '../../../dev/server/fakeStoreVerifier.js';
 import { startTestServer } from '../support/testServer.js';
 

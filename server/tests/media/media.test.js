@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after, describe, test } from 'node:test';
+
 import { grantFakeSubscription } from '../../../dev/server/fakeStoreVerifier.js';
 import { publishCatalog } from '../../src/catalog/publishCatalog.js';
 import { buildClass, buildCoach } from '../support/builders.js';

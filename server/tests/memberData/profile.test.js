@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+
 import { DEFAULT_REMINDERS } from '@leeway/domain';
+
 import { publishCatalog } from '../../src/catalog/publishCatalog.js';
 import { buildCatalog, buildProfile } from '../support/builders.js';
 import { createTestClock } from '../support/testClock.js';

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
+
 import { publishCatalog } from '../../src/catalog/publishCatalog.js';
 import { upsertCheckIn } from '../../src/checkIns/queries.js';
 import { runInTransaction } from '../../src/database/transaction.js';

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+
 import { publishCatalog } from '../../src/catalog/publishCatalog.js';
 import { buildCatalog, buildSeriesProgress } from '../support/builders.js';
 import { startTestServer } from '../support/testServer.js';

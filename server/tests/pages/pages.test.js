@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
+
 import { countParallelStatuses } from '../support/parallelRequests.js';
 import { createUniqueEmail, createWrongCode, startTestServer } from '../support/testServer.js';
 

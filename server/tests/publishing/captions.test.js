@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+
 import { convertToWebVtt } from '../../src/publishing/media/captions.js';
 
 const FIRST_CUE = '1\n00:00:01,000 --> 00:00:04,500\nBreathe in for\n4';

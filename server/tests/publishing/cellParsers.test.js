@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+
 import { CONCERN_LABELS } from '@leeway/domain';
+
 import {
   parseBoolean,
   parseChoice,

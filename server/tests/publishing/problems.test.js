@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { appendFile, readdir, rm, truncate } from 'node:fs/promises';
 import path from 'node:path';
 import { after, beforeEach, test } from 'node:test';
+
 import { generateMedia } from './mediaFixtures.js';
 import { createPublishingFixture } from './publishingFixture.js';
 

@@ -4,6 +4,7 @@ import { readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { after, beforeEach, test } from 'node:test';
 import { promisify } from 'node:util';
+
 import { generateMedia, getVideoInputOptions, probeMedia } from './mediaFixtures.js';
 import { createPublishingFixture } from './publishingFixture.js';
 

@@ -1,6 +1,7 @@
 import { cp, mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+
 import { publishDirectory } from '../../src/publishing/publishDirectory.js';
 import { startTestServer } from '../support/testServer.js';
 import { generateMedia, getVideoInputOptions } from './mediaFixtures.js';

@@ -1,4 +1,5 @@
 import { after, beforeEach, test } from 'node:test';
+
 import { generateMedia, getVideoInputOptions } from './mediaFixtures.js';
 import { createPublishingFixture } from './publishingFixture.js';
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+
 import { DEFAULT_REMINDERS } from '@leeway/domain';
 
 const SERIES_CLASS_IDS = Array.from({ length: 8 }, (_, index) => `class-${index + 1}`);

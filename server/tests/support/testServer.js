@@ -1,7 +1,9 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+
 import supertest from 'supertest';
+
 import { createTemporaryDatabase } from '../../../dev/server/databases.js';
 import { DEV_SIGNING_SECRET, startDevServer } from '../../../dev/server/startDevServer.js';
 import { createTestClock } from './testClock.js';

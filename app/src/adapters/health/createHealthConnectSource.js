@@ -12,6 +12,7 @@ import {
   SdkAvailabilityStatus,
   SleepStageType,
 } from 'react-native-health-connect';
+
 import { getDeviceTimezone } from '../deviceTimezone';
 
 const RECORD_TYPES = ['SleepSession', 'HeartRateVariabilityRmssd', 'RestingHeartRate', 'Steps'];

@@ -7,6 +7,7 @@ import {
 import { millisecondsInSecond, minutesInHour } from 'date-fns/constants';
 import { parseISO } from 'date-fns/parseISO';
 import { Linking, NativeModules } from 'react-native';
+
 import { getDeviceTimezone } from '../deviceTimezone';
 
 const READ_PERMISSIONS = ['SleepAnalysis', 'HeartRateVariability', 'RestingHeartRate', 'StepCount'];

@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+
 import { createHealthConnectSource } from './createHealthConnectSource';
 import { createHealthKitSource } from './createHealthKitSource';
 

@@ -1,5 +1,7 @@
+import { ONE_TIME_CODE_LENGTH, ONE_TIME_CODE_LIFETIME_MIN } from '@leeway/domain';
 import { useState } from 'react';
 
+import { showSuccessToast } from '../../adapters/toast';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -10,8 +12,6 @@ import { CodeField } from './components/CodeField';
 import { FailureNotice } from './components/FailureNotice';
 import { ResendButton } from './components/ResendButton';
 import { useSignInRequest } from './useSignInRequest';
-import { showSuccessToast } from '../../adapters/toast';
-import { ONE_TIME_CODE_LENGTH, ONE_TIME_CODE_LIFETIME_MIN } from '@leeway/domain';
 
 export function CodeEntryScreen({ navigation, route }) {
   const { email } = route.params;

@@ -1,3 +1,4 @@
+import { computeSum, convertToWholeMinutes } from '@leeway/domain';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Timer from 'lucide-react-native/icons/timer';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -8,7 +9,6 @@ import { CompletionView } from '../../components/CompletionView';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { selectCoachById, selectSeriesById } from '../../store/catalog/selectors';
 import { selectSeriesClasses } from './selectors';
-import { computeSum, convertToWholeMinutes } from '@leeway/domain';
 
 export function SeriesCompletionScreen({ navigation, route }) {
   const series = useSelector((state) => selectSeriesById(state, route.params.seriesId));

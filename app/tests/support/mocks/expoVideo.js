@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+
 import { useEffect } from 'react';
 import { Platform, View } from 'react-native';
 

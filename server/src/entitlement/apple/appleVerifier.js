@@ -1,11 +1,11 @@
 import { APP_ID, isKnownProductId } from '@leeway/domain';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
 
 import { InvalidReceiptError, StoreUnavailableError } from '../storeErrors.js';
 import { sendStoreRequest } from '../storeRequest.js';
 import { verifySignedData } from './signedData.js';
-import { millisecondsInMinute } from 'date-fns/constants';
 
 const STATUS_ACTIVE = 1;
 const STATUS_GRACE_PERIOD = 4;

@@ -1,8 +1,8 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
 
 import { sendStoreRequest } from '../storeRequest.js';
-import { millisecondsInMinute } from 'date-fns/constants';
 
 const SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
 const ASSERTION_LIFETIME_MS = 5 * millisecondsInMinute;

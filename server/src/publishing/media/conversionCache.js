@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { createReadStream, existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+
 import { writeFileAtomically } from '../mediaStorage.js';
 
 // /media serves no name that starts with a dot.

@@ -1,6 +1,8 @@
 import { hash } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
+
 import { MAX_CLASS_DURATION_SEC } from '@leeway/domain';
+
 import { buildMediaFileName } from '../mediaStorage.js';
 import { InputError } from '../problems.js';
 import { readTextFile } from '../sourceFiles.js';

@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
+
 import { CommandError } from '../../commands/runCommand.js';
 import { InputError } from '../problems.js';
 

@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+
 import { storeMediaFile } from '../mediaStorage.js';
 import { writeCacheEntry } from './conversionCache.js';
 

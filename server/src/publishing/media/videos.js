@@ -1,4 +1,5 @@
 import { MAX_CLASS_DURATION_SEC, MIN_CLASS_DURATION_SEC } from '@leeway/domain';
+
 import { InputError } from '../problems.js';
 import { probeInput, runFfmpeg } from './ffmpeg.js';
 import { getImageOutputArguments } from './images.js';

@@ -1,4 +1,5 @@
 import { CAUSE_LABELS, CONCERN_LABELS, TECHNIQUE_LABELS } from '@leeway/domain';
+
 import { InputError } from '../problems.js';
 import { parseBoolean, parseChoice, parseLine, parseList, parseParagraph } from './cellParsers.js';
 

@@ -1,6 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
+
 import { MAX_CLASS_COUNT } from '@leeway/domain';
 import { CsvError, parse } from 'csv-parse/sync';
+
 import { InputError } from '../problems.js';
 import { normalizeLabel } from './cellParsers.js';
 

@@ -1,13 +1,14 @@
 import { isDeepStrictEqual } from 'node:util';
+
+import { RECORD_KINDS } from '../../catalog/schemas.js';
 import { CommandError } from '../../commands/runCommand.js';
 import { catalogIdSchema } from '../../fieldSchemas.js';
-import { InputError, collectProblem } from '../problems.js';
+import { collectProblem, InputError } from '../problems.js';
 import { readTextFile } from '../sourceFiles.js';
 import { COLUMNS_BY_KIND, WITHDRAWAL_COLUMNS } from './columns.js';
 import { createIdParser } from './createIdParser.js';
 import { createReferenceIndex } from './createReferenceIndex.js';
 import { parseTable } from './parseTable.js';
-import { RECORD_KINDS } from '../../catalog/schemas.js';
 
 async function readTable(kind, findFile) {
   const fileName = `${kind}.csv`;

@@ -1,10 +1,10 @@
+import { ONE_TIME_CODE_LENGTH } from '@leeway/domain';
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { FieldError } from '../../../components/FieldError';
 import { createStylesHook } from '../../../theme/createStylesHook';
-import { ONE_TIME_CODE_LENGTH } from '@leeway/domain';
 
 const LABEL = `${ONE_TIME_CODE_LENGTH}-digit code`;
 const WHOLE_CODE_PATTERN = new RegExp(`\\d{${ONE_TIME_CODE_LENGTH}}`);

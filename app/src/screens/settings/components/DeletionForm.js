@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { showSuccessToast } from '../../../adapters/toast';
 import { Button } from '../../../components/Button';
 import { FieldError } from '../../../components/FieldError';
 import { TextField } from '../../../components/TextField';
@@ -10,7 +11,6 @@ import { deleteAccount } from '../../../store/account/thunks';
 import { selectIsOnline } from '../../../store/device/selectors';
 import { selectAccessStatus } from '../../../store/entitlement/selectors';
 import { createStylesHook } from '../../../theme/createStylesHook';
-import { showSuccessToast } from '../../../adapters/toast';
 
 const CONFIRMATION_WORD = 'DELETE';
 const OFFLINE_MESSAGE = 'You’re offline. Connect to delete your account.';
