@@ -12,7 +12,7 @@ const ACTIONS = { ...ATTENTION_ACTIONS, ...BREATHING_ACTIONS, ...MOVEMENT_ACTION
 
 const TRANSITION_SEC = 1.2;
 const SWEEP_DEGREES_PER_SEC = 55;
-const LONGEST_ELBOW_TURN = 215;
+const MAX_ELBOW_TURN = 215;
 const BLINK_INTERVAL_SEC = 4.3;
 const BLINK_SEC = 0.28;
 
@@ -47,7 +47,7 @@ function blendValues(start, end, ratio) {
 function blendArms(start, end, ratio) {
   // Between two opposite tight bends, a forearm passes through the fold instead of straightening.
   const directTurn = end.elbowAngle - start.elbowAngle;
-  const elbowTurn = Math.abs(directTurn) > LONGEST_ELBOW_TURN ? wrapAngle(directTurn) : directTurn;
+  const elbowTurn = Math.abs(directTurn) > MAX_ELBOW_TURN ? wrapAngle(directTurn) : directTurn;
   // During a long turn, the forearm points partly towards the viewer.
   const foreshortening = 0.6 * (Math.abs(elbowTurn) / 180) * Math.sin(Math.PI * ratio);
   const arm = blendValues(start, { ...end, elbowAngle: start.elbowAngle + elbowTurn }, ratio);

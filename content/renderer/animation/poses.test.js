@@ -10,7 +10,7 @@ import { buildTimeline, getPlayhead } from './timeline.js';
 
 const SHOTS = EXERCISES.map(createShot);
 const SAMPLE_INTERVAL_SEC = 0.05;
-const LONGEST_TRANSITION_SEC = 3;
+const MAX_TRANSITION_SEC = 3;
 
 function getWrists({ coach, timeline }, timeSec) {
   const pose = getPose(coach, getPlayhead(timeline, timeSec));
@@ -19,8 +19,8 @@ function getWrists({ coach, timeline }, timeSec) {
 }
 
 /** Returns the longest distance that a wrist moves between two samples as step begins. */
-function getLongestWristMove(shot, step) {
-  const samples = Array.from({ length: LONGEST_TRANSITION_SEC / SAMPLE_INTERVAL_SEC }, (_, index) =>
+function getMaxWristDistance(shot, step) {
+  const samples = Array.from({ length: MAX_TRANSITION_SEC / SAMPLE_INTERVAL_SEC }, (_, index) =>
     getWrists(shot, step.startSec + (index - 1) * SAMPLE_INTERVAL_SEC),
   );
   const distances = samples
@@ -48,7 +48,7 @@ test('every step in the library has a pose of finite numbers', () => {
 test('no wrist jumps during a transition between two steps', () => {
   for (const shot of SHOTS) {
     for (const step of shot.timeline.steps.slice(1)) {
-      const distance = getLongestWristMove(shot, step);
+      const distance = getMaxWristDistance(shot, step);
 
       assert.ok(distance < 35, `${shot.exercise.id}: ${step.action} moves a wrist by ${distance}`);
     }

@@ -4,11 +4,11 @@ import { drawCloud, drawStars } from '../scenery/sky.js';
 import { LANDSCAPE_SIZE } from '../scenery/terrain.js';
 import { FRAME } from './layout.js';
 
-const MINIMUM_TEXT_CONTRAST = 4.5;
+const MIN_TEXT_CONTRAST = 4.5;
 const LANDSCAPE_TRANSFORM = { y: FRAME.height - FRAME.width, scale: FRAME.width / LANDSCAPE_SIZE };
 
 function hasDarkZenith(palette) {
-  return getContrastRatio('#FFFFFF', palette.sky[0]) >= MINIMUM_TEXT_CONTRAST;
+  return getContrastRatio('#FFFFFF', palette.sky[0]) >= MIN_TEXT_CONTRAST;
 }
 
 export function getTextColor(palette) {

@@ -12,9 +12,7 @@ export function getCalendars() {
   return [{ calendar: 'gregory', firstWeekday: 2, timeZone, uses24hourClock }];
 }
 
-export function getLocales() {
+export function useLocales() {
   const { regionCode } = settings;
   return [{ languageTag: 'en-GB', languageCode: 'en', textDirection: 'ltr', regionCode }];
 }
-
-export { getCalendars as useCalendars, getLocales as useLocales };
