@@ -26,6 +26,9 @@ function createProject(platform) {
     testMatch: ['<rootDir>/tests/**/*.test.js'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGE_PREFIXES.join('|')})`],
+    moduleNameMapper: {
+      '^lucide-react-native/icons/': '<rootDir>/tests/support/mocks/lucideIcon.js',
+    },
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
     fakeTimers: {
       enableGlobally: true,
@@ -41,8 +44,8 @@ module.exports = {
     // The fault sequences take long and run no platform code, so one preset is enough.
     { ...createProject('android'), testPathIgnorePatterns: ['faultSequences'] },
   ],
-  // Workers often wait for the server, so no core is left for the parent process.
-  maxWorkers: '100%',
+  // Workers spend about a third of their time waiting for the server and for timers.
+  maxWorkers: '125%',
   globalSetup: '<rootDir>/tests/support/server/startTestServer.js',
   globalTeardown: '<rootDir>/tests/support/server/stopTestServer.js',
   // The first test of a file also pays for transforming the screens that it opens.
