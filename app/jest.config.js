@@ -44,8 +44,8 @@ module.exports = {
     // The fault sequences take long and run no platform code, so one preset is enough.
     { ...createProject('android'), testPathIgnorePatterns: ['faultSequences'] },
   ],
-  // Workers spend about a third of their time waiting for the server and for timers.
-  maxWorkers: '125%',
+  // Workers often wait for the server and for timers, so the parent process needs no core.
+  maxWorkers: '100%',
   globalSetup: '<rootDir>/tests/support/server/startTestServer.js',
   globalTeardown: '<rootDir>/tests/support/server/stopTestServer.js',
   // The first test of a file also pays for transforming the screens that it opens.
