@@ -1,10 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 
 import { openStore } from './openStore';
 
 const OPENING_RESULT = { store: null, hasFailed: false };
 
-/** Opens the store, which is null until then, and starts its effects after the first render. */
+/** Opens the store, which is null until then, and starts its effects after the first paint. */
 export function useOpenedStore(services) {
   const [result, setResult] = useState(OPENING_RESULT);
   const { store, startEffects, hasFailed } = result;
@@ -20,7 +20,9 @@ export function useOpenedStore(services) {
     }
   }, [isOpening, services]);
 
-  useEffect(() => startEffects?.(), [startEffects]);
+  // React can run effects before it paints. A deferred value changes only afterwards.
+  const startDeferredEffects = useDeferredValue(startEffects);
+  useEffect(() => startDeferredEffects?.(), [startDeferredEffects]);
 
   return { store, hasFailed, retryOpening: () => setResult(OPENING_RESULT) };
 }
