@@ -21,7 +21,7 @@ const phoneServices = { tokenStore: createTokenStore(), shareFile, deleteSharedF
 
 const services = {
   apiUrl: getApiUrl(),
-  operator: { name: 'Leeway', email: 'support@example.com' },
+  operator: { name: 'Example Ltd', email: 'support@example.com' },
   billing: createFakeBilling(AsyncStorage),
   push: createFakePush(),
   healthSource: createFakeHealth(),
